@@ -1,0 +1,3 @@
+from belfry.cli import cli
+
+cli(prog_name="python -m belfry")

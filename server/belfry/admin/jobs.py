@@ -1,0 +1,3 @@
+from belfry.context import Job
+
+JOBS: list[Job] = []

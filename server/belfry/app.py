@@ -1,0 +1,44 @@
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from belfry.background import run_background_work
+from belfry.context import Job, Services
+from belfry.core.schemas import ErrorResponse
+from belfry.core.settings import Settings
+from belfry.features import JOBS, ROUTERS
+from belfry.live.hub import LiveHub
+from belfry.web.body_limit import BodyLimitMiddleware
+from belfry.web.error_handlers import register_error_handlers
+
+
+def create_app(settings: Settings, services: Services, jobs: Sequence[Job] = JOBS) -> FastAPI:
+    live_hub = LiveHub(services.database)
+
+    @asynccontextmanager
+    async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        async with run_background_work(settings, services, live_hub, jobs):
+            yield
+        await services.database.close()
+
+    app = FastAPI(
+        title="Belfry",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        # FastAPI's documentation pages load their scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    app.state.settings = settings
+    app.state.services = services
+    app.state.live_hub = live_hub
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,30 @@
+from collections.abc import Mapping, Sequence
+from uuid import UUID
+
+from sqlalchemy import Text, any_, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
+
+from belfry.core.channels import Channel, notify_channel
+from belfry.core.database import Database
+from belfry.devices.models import Device
+from belfry.push.models import PushDelivery
+
+
+class DatabasePushSender:
+    """Stores one delivery for each device, then signals the processes that hold the sockets."""
+
+    def __init__(self, database: Database) -> None:
+        self._database = database
+
+    async def send(self, tokens: Sequence[str], text: str, data: Mapping[str, str]) -> None:
+        message_id = UUID(data["id"])
+        recipients = select(literal(message_id), Device.id).where(
+            Device.push_token == any_(literal(list(tokens), ARRAY(Text)))
+        )
+        async with self._database.open_transaction() as session:
+            await session.execute(
+                insert(PushDelivery)
+                .from_select(["message_id", "device_id"], recipients)
+                .on_conflict_do_nothing()
+            )
+            await notify_channel(session, Channel.PUSH_STORED, message_id)
