@@ -1,0 +1,10 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+
+import { previewServices } from './services/services';
+
+registerRootComponent(() => createElement(App, { services: previewServices }));

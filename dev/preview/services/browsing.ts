@@ -1,0 +1,3 @@
+import type { BrowsingServices } from '@/services/browsing';
+
+export const previewBrowsingServices: BrowsingServices = {};

@@ -1,0 +1,3 @@
+import type { CalendarServices } from '@/services/calendar';
+
+export const previewCalendarServices: CalendarServices = {};

@@ -1,0 +1,3 @@
+import type { FileServices } from '@/services/files';
+
+export const previewFileServices: FileServices = {};

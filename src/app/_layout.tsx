@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/features/shell/presentation/screens/RootLayout';
+export { RecoveryScreen as ErrorBoundary } from '@/features/shell/presentation/screens/RecoveryScreen';

@@ -1,0 +1,1 @@
+export { ChurchHomeLayout as default } from '@/features/home/presentation/screens/ChurchHomeLayout';

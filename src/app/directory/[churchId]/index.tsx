@@ -1,0 +1,1 @@
+export { ChurchPreviewScreen as default } from '@/features/churches/presentation/screens/ChurchPreviewScreen';

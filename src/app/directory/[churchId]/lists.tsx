@@ -1,0 +1,1 @@
+export { ListChoicesScreen as default } from '@/features/subscriptions/presentation/screens/ListChoicesScreen';

@@ -1,0 +1,1 @@
+export { ChurchSearchScreen as default } from '@/features/churches/presentation/screens/ChurchSearchScreen';

@@ -1,0 +1,1 @@
+export { StaffChurchLayout as default } from '@/features/staff/presentation/screens/StaffChurchLayout';

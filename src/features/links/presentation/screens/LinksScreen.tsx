@@ -1,0 +1,5 @@
+import { HomeTabList } from '@/features/home/presentation/components/HomeTabList';
+
+export function LinksScreen() {
+  return <HomeTabList />;
+}

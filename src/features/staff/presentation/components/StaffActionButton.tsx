@@ -1,0 +1,3 @@
+export function StaffActionButton(_props: { churchId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { BrowsingServices } from '../browsing';
+
+export const nativeBrowsingServices: BrowsingServices = {};

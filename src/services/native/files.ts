@@ -1,0 +1,3 @@
+import type { FileServices } from '../files';
+
+export const nativeFileServices: FileServices = {};

@@ -1,0 +1,5 @@
+import type { BrowsingServices } from '@/services/browsing';
+
+export function createFakeBrowsingServices() {
+  return {} satisfies BrowsingServices;
+}

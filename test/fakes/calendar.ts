@@ -1,0 +1,5 @@
+import type { CalendarServices } from '@/services/calendar';
+
+export function createFakeCalendarServices() {
+  return {} satisfies CalendarServices;
+}
