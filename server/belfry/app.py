@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.staticfiles import StaticFiles
 
 from belfry.background import run_background_work
 from belfry.context import Job, Services
@@ -41,4 +42,5 @@ def create_app(settings: Settings, services: Services, jobs: Sequence[Job] = JOB
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", StaticFiles(packages=[("belfry", "static")]))
     return app
