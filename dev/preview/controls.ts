@@ -5,6 +5,8 @@ export interface PreviewOptions {
   fixedChurchId?: string;
   /** The permissions that the simulated reader refuses, such as `notifications` or `calendar`. */
   deniedPermissions?: string[];
+  /** The permissions that the simulated reader granted before this launch. */
+  grantedPermissions?: string[];
   /** The device features that the simulated phone lacks, such as `print`. */
   missingFeatures?: string[];
 }
