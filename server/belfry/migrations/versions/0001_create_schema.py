@@ -115,6 +115,31 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_staff_users_email")),
     )
     op.create_table(
+        "church_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("church_id", sa.Uuid(), nullable=True),
+        sa.Column("church_name", sa.Text(), nullable=False),
+        sa.Column("town", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("contact_name", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new", "added", "rejected", name="churchrequeststatus", native_enum=False, length=20
+            ),
+            nullable=False,
+        ),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["church_id"], ["churches.id"], name=op.f("fk_church_requests_church_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_church_requests")),
+    )
+    op.create_index(op.f("ix_church_requests_status"), "church_requests", ["status"], unique=False)
+    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("church_id", sa.Uuid(), nullable=False),
@@ -379,6 +404,8 @@ def downgrade() -> None:
     op.drop_table("follows")
     op.drop_index("ix_events_changes", table_name="events")
     op.drop_table("events")
+    op.drop_index(op.f("ix_church_requests_status"), table_name="church_requests")
+    op.drop_table("church_requests")
     op.drop_table("staff_users")
     op.drop_table("search_words")
     op.drop_index(op.f("ix_queued_emails_next_attempt_at"), table_name="queued_emails")

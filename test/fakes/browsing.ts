@@ -1,5 +1,0 @@
-import type { BrowsingServices } from '@/services/browsing';
-
-export function createFakeBrowsingServices() {
-  return {} satisfies BrowsingServices;
-}
