@@ -1,5 +1,6 @@
 """Validation of a church's fields, shared by the profile editor, back office and import."""
 
+import re
 from typing import Annotated, Self
 from zoneinfo import available_timezones
 
@@ -8,10 +9,14 @@ from pydantic import AfterValidator, BeforeValidator, Field, model_validator
 from pydantic_core import PydanticCustomError
 
 from belfry.core.schemas import BlankAsNone, EmailAddress, RequestModel
+from belfry.core.urls import HOST_AND_PATH_PATTERN
 
 TIME_ZONES = frozenset(available_timezones() - {"localtime", "Factory"})
 # Kosovo has no ISO 3166 code; phones and CLDR use XK.
 COUNTRY_CODES = frozenset({country.alpha_2 for country in pycountry.countries} | {"XK"})
+WEBSITE_PATTERN = re.compile(
+    f"(?P<scheme>https?://)?(?P<address>{HOST_AND_PATH_PATTERN})", re.IGNORECASE
+)
 
 
 def check_country_code(value: str) -> str:
@@ -30,14 +35,10 @@ def normalize_website(value: str | None) -> str | None:
     """Add https:// to a bare host name. Reject any scheme other than http and https."""
     if not value:
         return None
-    scheme, separator, remainder = value.partition("://")
-    if not separator:
-        scheme, remainder = "https", value
-    host = remainder.split("/")[0]
-    is_host_valid = "." in host and not any(char in " @:" for char in host.rstrip(":0123456789"))
-    if scheme.lower() not in {"http", "https"} or not is_host_valid:
+    match = WEBSITE_PATTERN.fullmatch(value)
+    if match is None:
         raise PydanticCustomError("invalid_url", "Not an http or https address")
-    return f"{scheme.lower()}://{remainder}"
+    return (match["scheme"] or "https://").lower() + match["address"]
 
 
 def convert_empty_string_to_none(value: object) -> object:
