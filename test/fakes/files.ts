@@ -1,5 +1,10 @@
-import type { FileServices } from '@/services/files';
+import type { FileServices, PickedFile } from '@/services/files';
 
 export function createFakeFileServices() {
-  return {} satisfies FileServices;
+  return {
+    filePicker: {
+      pickPhotos: jest.fn(async (_maxCount: number): Promise<PickedFile[]> => []),
+      pickDocuments: jest.fn(async (): Promise<PickedFile[]> => []),
+    },
+  } satisfies FileServices;
 }

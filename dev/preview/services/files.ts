@@ -1,3 +1,5 @@
 import type { FileServices } from '@/services/files';
 
-export const previewFileServices: FileServices = {};
+import { previewFilePicker } from './filePicker';
+
+export const previewFileServices: FileServices = { filePicker: previewFilePicker };

@@ -1,38 +1,29 @@
-from collections.abc import AsyncIterator
-from pathlib import Path
-from typing import Protocol
+from collections.abc import AsyncGenerator
+from typing import BinaryIO, Protocol
 
-import aiofiles
-import aiofiles.os
-
+from belfry.adapters.disk_storage import DiskFileStorage
+from belfry.adapters.s3_storage import S3FileStorage
 from belfry.core.settings import Settings
-
-CHUNK_BYTES = 256 * 1024
 
 
 class FileStorage(Protocol):
-    async def save(self, key: str, chunks: AsyncIterator[bytes]) -> None: ...
+    """`key` is a relative path that the server generates; it never contains a user's text."""
 
-    def read(self, key: str) -> AsyncIterator[bytes]: ...
+    async def save(self, key: str, source: BinaryIO) -> None:
+        """Store all of `source`, or store nothing and raise StorageUnavailableError."""
 
+    async def get_size(self, key: str) -> int:
+        """Raise NotFoundError if `key` is not stored."""
 
-class DiskFileStorage:
-    def __init__(self, storage_directory: Path) -> None:
-        self._storage_directory = storage_directory
+    def read(self, key: str, byte_range: range) -> AsyncGenerator[bytes]:
+        """Yield the non-empty `byte_range` of a stored file, in chunks of bounded size."""
 
-    async def save(self, key: str, chunks: AsyncIterator[bytes]) -> None:
-        path = self._storage_directory / key
-        await aiofiles.os.makedirs(path.parent, exist_ok=True)
-        async with aiofiles.open(path, "wb") as file:
-            async for chunk in chunks:
-                await file.write(chunk)
-
-    async def read(self, key: str) -> AsyncIterator[bytes]:
-        async with aiofiles.open(self._storage_directory / key, "rb") as file:
-            while chunk := await file.read(CHUNK_BYTES):
-                yield chunk
+    async def delete(self, key: str) -> None:
+        """Do nothing if `key` is not stored."""
 
 
 def create_file_storage(settings: Settings) -> FileStorage:
-    assert settings.storage_directory is not None
-    return DiskFileStorage(settings.storage_directory)
+    if settings.storage_directory is not None:
+        return DiskFileStorage(settings.storage_directory)
+    assert settings.s3_bucket is not None
+    return S3FileStorage(settings.s3_bucket)

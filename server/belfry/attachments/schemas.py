@@ -9,3 +9,5 @@ class PostAttachment(ApiModel):
     mime_type: str
     size_bytes: int
     page_count: int | None
+    width: int | None
+    height: int | None

@@ -1,3 +1,4 @@
 import type { FileServices } from '../files';
+import { nativeFilePicker } from './filePicker';
 
-export const nativeFileServices: FileServices = {};
+export const nativeFileServices: FileServices = { filePicker: nativeFilePicker };
