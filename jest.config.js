@@ -29,6 +29,7 @@ module.exports = {
       testRegex: DOMAIN_TESTS.map((directory) => `${directory}.*\\.test\\.ts$`),
       moduleNameMapper: sharedOptions.moduleNameMapper,
     },
+    { displayName: 'config', roots: ['<rootDir>/config'] },
     ...['ios', 'android'].map((platform) => ({
       ...sharedOptions,
       displayName: platform,

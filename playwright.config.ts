@@ -1,9 +1,9 @@
 import { defineConfig } from '@playwright/test';
 
+import { launchOptions } from './dev/chromium';
 import {
   API_PORT,
   API_URL,
-  launchOptions,
   PHONE_OPTIONS,
   PREVIEW_PORT,
   PREVIEW_URL,

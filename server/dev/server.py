@@ -20,9 +20,10 @@ from dev import fixtures
 from dev.databases import create_database, drop_database, open_temporary_database
 from dev.fakes import FakeEmailSender
 from dev.seed.directory import seed_directory
-from dev.seed.logins import EDITOR_EMAIL, OWNER_EMAIL, PASSWORD
+from dev.seed.logins import EDITOR_EMAIL, OPERATOR_EMAIL, OWNER_EMAIL, PASSWORD
 from dev.settings import build_development_settings
 
+DEVELOPMENT_PORT = 8000
 DATABASE_NAME = "belfry_development"
 STORAGE_DIRECTORY = Path(__file__).parent.parent / ".storage"
 
@@ -50,21 +51,24 @@ def cli() -> None:
     pass
 
 
-@cli.command("develop")
-@click.option("--port", default=8000)
+@cli.command("prepare")
 @click.option("--reset", is_flag=True, help="Drop the development database first.")
-def serve_development(port: int, reset: bool) -> None:
-    """Serve the persistent development database to this machine and to phones on its network."""
+def prepare_database(reset: bool) -> None:
+    """Create and migrate the development database."""
     if reset:
         drop_database(DATABASE_NAME)
-    database_url = create_database(DATABASE_NAME)
-    upgrade_database(database_url)
-    settings = build_development_settings(
-        database_url, STORAGE_DIRECTORY, f"http://localhost:{port}"
-    )
+    upgrade_database(create_database(DATABASE_NAME))
+
+
+@cli.command("develop")
+def serve_development() -> None:
+    """Serve the development database to this machine and to the phones on its network."""
+    settings = build_development_settings(create_database(DATABASE_NAME), STORAGE_DIRECTORY)
     app = create_development_app(settings)
-    click.echo(f"Staff logins: {OWNER_EMAIL} and {EDITOR_EMAIL}, password {PASSWORD}")
-    uvicorn.run(app, host="0.0.0.0", port=port, **UVICORN_OPTIONS)
+    click.echo(f"Staff: {OWNER_EMAIL} (owner) and {EDITOR_EMAIL} (editor)")
+    click.echo(f"Back office: {settings.public_url}/admin as {OPERATOR_EMAIL}")
+    click.echo(f"Password for all three: {PASSWORD}")
+    uvicorn.run(app, host="0.0.0.0", port=DEVELOPMENT_PORT, **UVICORN_OPTIONS)
 
 
 @cli.command("end-to-end")

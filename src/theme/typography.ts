@@ -25,7 +25,7 @@ const textSpecs = {
   sectionTitle: { font: 'bold',     size: 18, lineHeight: 24, maxScale: 1.6 },
   title:        { font: 'bold',     size: 16, lineHeight: 22, maxScale: 1.7 },
   barTitle:     { font: 'bold',     size: 16, lineHeight: 22, maxScale: 1.3 },
-  reading:      { font: 'regular',  size: 17, lineHeight: 26, maxScale: 2.5 },
+  reading:      { font: 'regular',  size: 17, lineHeight: 26, maxScale: 2 },
   input:        { font: 'regular',  size: 16, lineHeight: 22, maxScale: 1.7 },
   body:         { font: 'regular',  size: 15, lineHeight: 22, maxScale: 1.8 },
   label:        { font: 'semibold', size: 14, lineHeight: 20, maxScale: 1.8 },

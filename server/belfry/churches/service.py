@@ -60,9 +60,11 @@ async def get_active_church(session: AsyncSession, church_id: UUID) -> Church:
     return church
 
 
-async def create_church(session: AsyncSession, fields: ChurchFields) -> Church:
+async def create_church(
+    session: AsyncSession, fields: ChurchFields, church_id: UUID | None = None
+) -> Church:
     """Create a church with one public list."""
-    church = Church(id=uuid4(), **fields.model_dump(by_alias=False))
+    church = Church(id=church_id or uuid4(), **fields.model_dump(by_alias=False))
     await index_church(session, church)
     session.add(church)
     await session.flush()

@@ -2,9 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
 from belfry.churches.fields import ChurchFields
 
+# Also the churchId of brands/example.
+SHOWCASE_CHURCH_ID = UUID("6f1d3c52-8a47-4b0e-9c35-2d7e5a91b4c8")
 SHOWCASE_FIELDS = ChurchFields(
     name="Grace Community Church",
     town="Harrogate",

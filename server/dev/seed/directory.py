@@ -25,6 +25,7 @@ async def seed_directory(services: Services) -> None:
                 owner_email=OWNER_EMAIL,
                 editor_email=EDITOR_EMAIL,
                 has_content=True,
+                church_id=content.SHOWCASE_CHURCH_ID,
             )
             churches = [await create_church(session, fields) for fields in content.OTHER_CHURCHES]
             for index, church in enumerate(churches[:-UNCLAIMED_CHURCH_COUNT]):

@@ -74,9 +74,10 @@ async def create_showcase_church(
     owner_email: str,
     editor_email: str,
     has_content: bool,
+    church_id: UUID | None = None,
 ) -> Church:
     """Create a church with staff and lists and, if `has_content`, everything else."""
-    church = await create_church(session, fields)
+    church = await create_church(session, fields, church_id)
     list_ids = await seed_lists(session, church)
     await seed_staff_user(session, church, owner_email, "Parish office", StaffRole.OWNER)
     await seed_staff_user(session, church, editor_email, "Youth leader", StaffRole.EDITOR)

@@ -1,5 +1,3 @@
-import { execFileSync } from 'node:child_process';
-
 export const API_PORT = Number(process.env.E2E_PORT ?? 8100);
 export const PREVIEW_PORT = API_PORT + 1;
 export const API_URL = `http://localhost:${API_PORT}`;
@@ -12,9 +10,3 @@ export const PHONE_OPTIONS = {
   timezoneId: 'Europe/London',
   reducedMotion: 'reduce',
 } as const;
-
-export const launchOptions = {
-  executablePath:
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-  args: ['--disable-background-networking', '--disable-component-update', '--disable-gpu'],
-};

@@ -1,0 +1,44 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { ThemeProvider } from '@/theme/ThemeProvider';
+
+import type { DateTimePickerProps } from '../types';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+function renderPicker(mode: DateTimePickerProps['mode'], value: string) {
+  const onConfirm = jest.fn();
+  render(
+    <ThemeProvider textScale={1}>
+      <NativeDateTimePicker title="Starts" {...{ mode, value, onConfirm }} onCancel={jest.fn()} />
+    </ThemeProvider>,
+  );
+  return { onConfirm, pickerProps: jest.mocked(DateTimePicker).mock.lastCall?.[0] };
+}
+
+test('opens on the given date', () => {
+  const { pickerProps } = renderPicker('date', '2027-03-14');
+
+  expect(pickerProps).toMatchObject({ mode: 'date', value: new Date(2027, 2, 14, 12) });
+});
+
+test.each([
+  ['date', '2027-03-14', '2027-12-25'],
+  ['time', '10:00', '19:05'],
+] as const)('confirms the picked %s as wall-clock text', (mode, value, expected) => {
+  const { onConfirm, pickerProps } = renderPicker(mode, value);
+
+  act(() => pickerProps?.onValueChange?.({} as never, new Date(2027, 11, 25, 19, 5)));
+  // Android's dialog has its own OK button.
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(onConfirm).toHaveBeenCalledWith(expected);
+});
