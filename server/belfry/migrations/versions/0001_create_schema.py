@@ -150,7 +150,14 @@ def upgrade() -> None:
         sa.Column("all_day", sa.Boolean(), nullable=False),
         sa.Column("location", sa.Text(), nullable=True),
         sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("recurrence", sa.Text(), nullable=True),
+        sa.Column("last_date", sa.Date(), nullable=True),
+        sa.Column("cancelled_dates", postgresql.ARRAY(sa.Date()), nullable=False),
+        sa.Column("restored_dates", postgresql.ARRAY(sa.Date()), nullable=False),
         sa.Column("reminder_minutes", sa.Integer(), nullable=True),
+        sa.Column("reminder_version", sa.Integer(), nullable=False),
+        sa.Column("reminder_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -158,6 +165,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
     )
     op.create_index("ix_events_changes", "events", ["church_id", "revision"], unique=False)
+    op.create_index(
+        "ix_events_due",
+        "events",
+        ["reminder_check_at"],
+        unique=False,
+        postgresql_where=sa.text("reminder_check_at IS NOT NULL"),
+    )
     op.create_table(
         "follows",
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -405,6 +419,11 @@ def downgrade() -> None:
     op.drop_table("links")
     op.drop_index(op.f("ix_follows_church_id"), table_name="follows")
     op.drop_table("follows")
+    op.drop_index(
+        "ix_events_due",
+        table_name="events",
+        postgresql_where=sa.text("reminder_check_at IS NOT NULL"),
+    )
     op.drop_index("ix_events_changes", table_name="events")
     op.drop_table("events")
     op.drop_index(op.f("ix_church_requests_status"), table_name="church_requests")
