@@ -1,8 +1,7 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, Text, any_, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, Row, Text, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from belfry.churches.models import Church, ChurchStatus
@@ -19,69 +18,82 @@ from belfry.search.terms import (
 
 MAX_RESULTS = 20
 # Ranking reads this many matches at most, so a common word costs the same as a rare one.
-MAX_CANDIDATES = 60
+MAX_CANDIDATES = 40
 MAX_QUERY_WORDS = 12
+
+SELECT_CANDIDATES = (
+    select(*list_schema_columns(Church, ChurchSummary))
+    .where(Church.status == ChurchStatus.ACTIVE, Church.search_terms.contains(bindparam("terms")))
+    .limit(MAX_CANDIDATES)
+)
+# One string is much cheaper for the driver to send than an array of several hundred.
+SELECT_KNOWN_STEMS = select(SearchWord.stem).where(
+    SearchWord.stem == any_(func.string_to_array(bindparam("stems", type_=Text), " "))
+)
+
+Candidates = list[Row[Any]]
 
 
 async def search_churches(connection: AsyncConnection, query: str) -> list[ChurchSummary]:
-    """Return the active churches that match every word of `query`, best match first.
+    """Return the active churches in which each word of `query` starts a word, best match first.
 
-    Whole-word matches come before prefix matches. Typos are corrected only when neither exists.
+    Typos are corrected only when nothing matches.
     """
     words = split_words(query)[:MAX_QUERY_WORDS]
     if not words:
         return []
     stems = [get_stem(word) for word in words]
-    exact_terms = [build_exact_term(stem) for stem in stems]
 
-    rows = await fetch_ranked(connection, stems, Church.search_terms.contains(exact_terms))
-    if len(rows) < MAX_RESULTS:
-        rows += await fetch_ranked(
-            connection,
-            stems,
-            Church.search_terms.contains(stems),
-            Church.id.not_in([row.id for row in rows]),
-        )
-    if not rows:
-        rows = await fetch_ranked(connection, stems, *await build_typo_filters(connection, words))
-    return [ChurchSummary.model_validate(row) for row in rows[:MAX_RESULTS]]
-
-
-async def build_typo_filters(
-    connection: AsyncConnection, words: Sequence[str]
-) -> list[ColumnElement[bool]]:
-    """Return one filter for each word, which matches the word or a correction of it."""
-    corrections_by_word = {word: list_typo_corrections(word) for word in words}
-    all_corrections = list(set().union(*corrections_by_word.values()))
-    known_stems = set(
-        await connection.scalars(
-            select(SearchWord.stem).where(
-                SearchWord.stem == any_(literal(all_corrections, ARRAY(Text)))
-            )
-        )
-    )
+    candidates = await fetch_candidates(connection, stems)
+    if len(candidates) == MAX_CANDIDATES:
+        # The bound can have cut off the whole-word matches: "Bath" among many "Bathurst".
+        candidates += await fetch_candidates(connection, [build_exact_term(stem) for stem in stems])
+    elif not candidates:
+        candidates = await fetch_corrected_candidates(connection, words)
     return [
-        Church.search_terms.overlap(
-            [get_stem(word), *(build_exact_term(stem) for stem in corrections & known_stems)]
-        )
-        for word, corrections in corrections_by_word.items()
+        ChurchSummary.model_validate(row._asdict()) for row in rank_candidates(candidates, stems)
     ]
 
 
-async def fetch_ranked(
-    connection: AsyncConnection, stems: Sequence[str], *filters: ColumnElement[bool]
-) -> list[Row[Any]]:
-    """Rank by words matched exactly, then by the fewest name words that the query lacks."""
+async def fetch_candidates(
+    connection: AsyncConnection, terms: Sequence[str], *filters: ColumnElement[bool]
+) -> Candidates:
+    statement = SELECT_CANDIDATES.where(*filters) if filters else SELECT_CANDIDATES
+    return list(await connection.execute(statement, {"terms": terms}))
+
+
+async def fetch_known_stems(connection: AsyncConnection, stems: Collection[str]) -> set[str]:
+    return set(await connection.scalars(SELECT_KNOWN_STEMS, {"stems": " ".join(stems)}))
+
+
+async def fetch_corrected_candidates(
+    connection: AsyncConnection, words: Sequence[str]
+) -> Candidates:
+    """Correct the words that no church has or, if every word is known, any of them."""
+    known_stems = await fetch_known_stems(connection, {get_stem(word) for word in words})
+    suspect_words = [word for word in words if get_stem(word) not in known_stems] or words
+    corrections_by_word = {word: list_typo_corrections(word) for word in suspect_words}
+    known_corrections = await fetch_known_stems(
+        connection, set().union(*corrections_by_word.values())
+    )
+
+    filters = [
+        Church.search_terms.overlap(
+            [get_stem(word), *(build_exact_term(stem) for stem in corrections & known_corrections)]
+        )
+        for word, corrections in corrections_by_word.items()
+    ]
+    other_stems = [get_stem(word) for word in words if word not in suspect_words]
+    return await fetch_candidates(connection, other_stems, *filters)
+
+
+def rank_candidates(candidates: Candidates, stems: Sequence[str]) -> Candidates:
+    """Order by whole words matched, then by the fewest name words that the query lacks."""
     query_stems = set(stems)
 
-    def get_rank(row: Row[Any]) -> tuple[int, int, str, str]:
-        name_stems = set(split_stems(row.name))
-        matched_stems = query_stems & (name_stems | set(split_stems(row.town)))
+    def get_sort_key(row: Row[Any]) -> tuple[int, int, str, str]:
+        name_stems = split_stems(row.name)
+        matched_stems = query_stems & (name_stems | split_stems(row.town))
         return -len(matched_stems), len(name_stems - query_stems), row.name, row.town
 
-    candidates = await connection.execute(
-        select(*list_schema_columns(Church, ChurchSummary))
-        .where(Church.status == ChurchStatus.ACTIVE, *filters)
-        .limit(MAX_CANDIDATES)
-    )
-    return sorted(candidates, key=get_rank)
+    return sorted(set(candidates), key=get_sort_key)[:MAX_RESULTS]

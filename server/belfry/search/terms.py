@@ -4,6 +4,7 @@ A church's terms are every prefix of each of its words, plus each word's stem as
 """
 
 import re
+from functools import lru_cache
 from string import ascii_lowercase
 
 from anyascii import anyascii
@@ -33,8 +34,10 @@ def get_stem(word: str) -> str:
     return word
 
 
-def split_stems(text: str) -> list[str]:
-    return [get_stem(word) for word in split_words(text)]
+@lru_cache(maxsize=10_000)
+def split_stems(text: str) -> frozenset[str]:
+    """Cached: ranking calls it for each candidate, and names and towns repeat."""
+    return frozenset(get_stem(word) for word in split_words(text))
 
 
 def build_exact_term(stem: str) -> str:
