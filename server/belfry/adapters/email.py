@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from email.message import EmailMessage
+from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
 from urllib.parse import unquote, urlsplit
 
@@ -28,20 +29,30 @@ class SmtpEmailSender:
         self._mail_from = mail_from
 
     async def send(self, email: Email) -> None:
+        uses_implicit_tls = self._url.scheme == "smtps"
+        try:
+            await aiosmtplib.send(
+                self._build_message(email),
+                hostname=self._url.hostname,
+                port=self._url.port,
+                username=unquote(self._url.username) if self._url.username else None,
+                password=unquote(self._url.password) if self._url.password else None,
+                use_tls=uses_implicit_tls,
+                start_tls=not uses_implicit_tls and self._url.hostname not in LOOPBACK_HOSTS,
+                timeout=SMTP_TIMEOUT_SECONDS,
+            )
+        except aiosmtplib.SMTPDataError as error:
+            # A spam filter's reply can quote the sign-in link, and callers log this error.
+            raise aiosmtplib.SMTPDataError(error.code, "The server refused the content") from None
+
+    def _build_message(self, email: Email) -> EmailMessage:
+        _, sender_address = parseaddr(self._mail_from)
         message = EmailMessage()
         message["From"] = self._mail_from
         message["To"] = email.recipient
         message["Subject"] = " ".join(email.subject.split())
+        message["Date"] = formatdate(usegmt=True)
+        message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
+        message["Auto-Submitted"] = "auto-generated"
         message.set_content(email.text)
-
-        uses_implicit_tls = self._url.scheme == "smtps"
-        await aiosmtplib.send(
-            message,
-            hostname=self._url.hostname,
-            port=self._url.port,
-            username=unquote(self._url.username) if self._url.username else None,
-            password=unquote(self._url.password) if self._url.password else None,
-            use_tls=uses_implicit_tls,
-            start_tls=not uses_implicit_tls and self._url.hostname not in LOOPBACK_HOSTS,
-            timeout=SMTP_TIMEOUT_SECONDS,
-        )
+        return message

@@ -1,13 +1,18 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
-from belfry.auth import service
-from belfry.auth.dependencies import CurrentStaffSession, CurrentStaffUser
-from belfry.auth.schemas import PasswordCredentials, SignInResult
-from belfry.staff.schemas import StaffAccount
-from belfry.staff.service import get_staff_account
-from belfry.web.dependencies import Transaction
+from belfry.auth import magic_links, page, service
+from belfry.auth.dependencies import CurrentStaffSession
+from belfry.auth.schemas import (
+    MagicLinkCredentials,
+    MagicLinkRequest,
+    PasswordCredentials,
+    PasswordUpdate,
+    SignInResult,
+)
+from belfry.web.dependencies import AppSettings, Transaction
 
 router = APIRouter(tags=["auth"])
+router.include_router(page.router)
 
 
 @router.post("/auth/sessions")
@@ -20,6 +25,24 @@ async def delete_session(staff_session: CurrentStaffSession, session: Transactio
     await session.delete(staff_session)
 
 
-@router.get("/staff/account")
-async def get_account(staff_user: CurrentStaffUser, session: Transaction) -> StaffAccount:
-    return await get_staff_account(session, staff_user)
+@router.post("/auth/magic-links", status_code=202, response_class=Response)
+async def request_magic_link(
+    request: MagicLinkRequest, session: Transaction, settings: AppSettings
+) -> None:
+    """The response is the same whether or not the address has an account."""
+    await magic_links.issue_magic_link(session, settings, request)
+
+
+@router.post("/auth/magic-links/redeem")
+async def redeem_magic_link(
+    credentials: MagicLinkCredentials, session: Transaction
+) -> SignInResult:
+    return await magic_links.redeem_magic_link(session, credentials)
+
+
+@router.put("/staff/account/password", status_code=204)
+async def update_password(
+    update: PasswordUpdate, staff_session: CurrentStaffSession, session: Transaction
+) -> None:
+    """Ends the account's other sessions."""
+    await service.change_password(session, staff_session, update)

@@ -7,7 +7,7 @@ from belfry.core.database import Base, UuidPrimaryKey
 
 
 class QueuedEmail(Base):
-    """An email that is not sent yet. Sending deletes the row."""
+    """An email that is not sent yet. Sending or expiry deletes the row, and any secret in it."""
 
     __tablename__ = "queued_emails"
 
@@ -17,3 +17,6 @@ class QueuedEmail(Base):
     text: Mapped[str]
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_now, index=True)
+    expires_at: Mapped[datetime]
+    # A newer email with the same key replaces this one.
+    replacement_key: Mapped[str | None] = mapped_column(unique=True)

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -20,6 +21,7 @@ class StaffUser(Base):
     email: Mapped[str] = mapped_column(unique=True)
     display_name: Mapped[str]
     password_hash: Mapped[str | None]
+    email_verified_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
 
 
