@@ -36,6 +36,6 @@ def build_password_changed_email(recipient: str) -> Email:
     text = (
         "Hello,\n\n"
         "Your staff account has a new password, and any other phones have been signed out.\n\n"
-        "If this wasn't you, open Staff sign-in in the app and tap \"Forgot your password?\".\n"
+        'If this wasn\'t you, open Staff sign-in in the app and tap "Forgot your password?".\n'
     )
     return Email(recipient, "Your staff account has a new password", text)

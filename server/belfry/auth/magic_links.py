@@ -1,7 +1,6 @@
 from datetime import timedelta
 from secrets import compare_digest
 
-from authlib.common.security import generate_token
 from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -16,6 +15,7 @@ from belfry.core.errors import UnauthorizedError
 from belfry.core.rate_limits import RateLimit, acquire_allowance
 from belfry.core.settings import Settings
 from belfry.core.tokens import create_token, hash_secret
+from belfry.core.typed_codes import create_typed_code
 from belfry.mail.service import queue_email
 from belfry.staff.emails import build_sign_in_page_url, get_app_name
 
@@ -23,9 +23,6 @@ MAGIC_LINK_LIFETIME = timedelta(minutes=15)
 PASSWORD_RESET_WINDOW = timedelta(minutes=30)
 MAGIC_LINK_LIMIT = RateLimit("magic_link", max_attempts=5, window=timedelta(hours=1))
 MAX_WRONG_CODES = 5
-CODE_LENGTH = 8
-# Omits 0, 1, I, L and O, which readers confuse.
-CODE_ALPHABET = "ABCDEFGHJKMNPQRSTUVWXYZ23456789"
 
 
 def hash_code(email: str, code: str) -> str:
@@ -48,7 +45,7 @@ async def issue_magic_link(
     allowance = await acquire_allowance(session, MAGIC_LINK_LIMIT, request.email)
     allowance.record_attempt()
     church = await session.get(Church, request.church_id) if request.church_id else None
-    token, code = create_token(), generate_token(CODE_LENGTH, CODE_ALPHABET)
+    token, code = create_token(), create_typed_code()
     link = {
         "email": request.email,
         "token_hash": hash_secret(token),

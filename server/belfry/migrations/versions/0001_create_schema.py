@@ -94,7 +94,10 @@ def upgrade() -> None:
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("replacement_key", sa.Text(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_emails")),
+        sa.UniqueConstraint("replacement_key", name=op.f("uq_queued_emails_replacement_key")),
     )
     op.create_index(
         op.f("ix_queued_emails_next_attempt_at"), "queued_emails", ["next_attempt_at"], unique=False
@@ -110,6 +113,7 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_users")),
         sa.UniqueConstraint("email", name=op.f("uq_staff_users_email")),
@@ -215,6 +219,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_lists_church_id"), "lists", ["church_id"], unique=False)
     op.create_table(
+        "magic_links",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("wrong_code_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "sign_in", "reset_password", name="magiclinkpurpose", native_enum=False, length=20
+            ),
+            nullable=False,
+        ),
+        sa.Column("church_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["church_id"], ["churches.id"], name=op.f("fk_magic_links_church_id")
+        ),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_magic_links")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_magic_links_token_hash")),
+    )
+    op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("church_id", sa.Uuid(), nullable=False),
@@ -294,6 +319,7 @@ def upgrade() -> None:
         sa.Column("staff_user_id", sa.Uuid(), nullable=False),
         sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("can_reset_password_until", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["staff_user_id"],
             ["staff_users.id"],
@@ -413,6 +439,7 @@ def downgrade() -> None:
     op.drop_index("ix_posts_changes", table_name="posts")
     op.drop_index(op.f("ix_posts_author_id"), table_name="posts")
     op.drop_table("posts")
+    op.drop_table("magic_links")
     op.drop_index(op.f("ix_lists_church_id"), table_name="lists")
     op.drop_table("lists")
     op.drop_index(op.f("ix_links_church_id"), table_name="links")
