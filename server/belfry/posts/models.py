@@ -39,6 +39,8 @@ class Post(Base):
     push_text: Mapped[str | None]
     # Incremented by each save; a save that names an older version is stale.
     version: Mapped[int] = mapped_column(default=1)
+    # Identifies the edit that made the last save. That edit may save again from its old version.
+    last_edit_id: Mapped[UUID | None]
     # The church's revision at the last change that readers could see; null until published.
     revision: Mapped[int | None] = mapped_column(BigInteger)
     edited_at: Mapped[datetime | None]

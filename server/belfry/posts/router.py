@@ -9,7 +9,7 @@ from belfry.core.schemas import Page
 from belfry.lists.targets import check_target_lists
 from belfry.posts import queries, service
 from belfry.posts.models import PostStatus
-from belfry.posts.schemas import PostCreation, PostUpdate, PushAudience, StaffPost
+from belfry.posts.schemas import PostCreation, PostStatusCounts, PostUpdate, PushAudience, StaffPost
 from belfry.push.recipients import count_recipients
 from belfry.web.dependencies import Transaction
 
@@ -48,8 +48,16 @@ async def update_post(
 
 
 @router.delete("/posts/{postId}", status_code=204)
-async def delete_post(post_id: PostId, editor: Editor, session: Transaction) -> None:
-    await service.delete_post(session, editor.church.id, post_id)
+async def delete_post(
+    post_id: PostId, editor: Editor, session: Transaction, version: int | None = None
+) -> None:
+    """With `version`, a post that has been saved since is not deleted."""
+    await service.delete_post(session, editor.church.id, post_id, version)
+
+
+@router.get("/post-counts")
+async def get_post_status_counts(editor: Editor, session: Transaction) -> PostStatusCounts:
+    return await queries.count_posts_by_status(session, editor.church.id)
 
 
 @router.get("/push-audience")

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from belfry.attachments.schemas import PostAttachment
 from belfry.core.limits import MAX_LISTS_PER_CHURCH
@@ -11,12 +11,18 @@ from belfry.posts.models import PostStatus
 from belfry.push.models import PushStatus
 
 
+def remove_duplicates(list_ids: list[UUID]) -> list[UUID]:
+    return list(dict.fromkeys(list_ids))
+
+
 class PostInput(RequestModel):
     """A draft may have an empty `title` and `listIds`; any other status needs both."""
 
     title: str = Field(max_length=120)
     body: str = Field(default="", max_length=20_000)
-    list_ids: list[UUID] = Field(max_length=MAX_LISTS_PER_CHURCH)
+    list_ids: Annotated[
+        list[UUID], Field(max_length=MAX_LISTS_PER_CHURCH), AfterValidator(remove_duplicates)
+    ]
     pinned: bool = False
     status: PostStatus = PostStatus.DRAFT
     publish_at: BoundedDateTime | None = Field(
@@ -33,6 +39,10 @@ class PostCreation(PostInput):
 
 class PostUpdate(PostInput):
     version: int = Field(description="The version that the edit is based on.")
+    edit_id: UUID = Field(
+        default_factory=uuid4,
+        description="The same in each retry of one edit, so that a retry may carry corrections.",
+    )
 
 
 class StaffPost(ApiModel):
@@ -54,6 +64,13 @@ class StaffPost(ApiModel):
     version: int
     edited_at: datetime | None
     updated_at: datetime
+
+
+class PostStatusCounts(ApiModel):
+    draft: int
+    scheduled: int
+    published: int
+    withdrawn: int
 
 
 class PushAudience(ApiModel):

@@ -28,50 +28,66 @@ async def lock_editable_post(session: AsyncSession, church_id: UUID, post_id: UU
 
 
 async def create_post(session: AsyncSession, editor: StaffAccess, creation: PostCreation) -> None:
+    """Save the first edit of a post. Its edit ID is `creation.id`, and its base version is 0."""
     await lock_church(session, editor.church.id)
-    post = await session.get(Post, creation.id)
-    if post is None:
-        post = Post(
-            id=creation.id,
-            church_id=editor.church.id,
-            author_id=editor.staff_user.id,
-            status=PostStatus.DRAFT,
-            version=0,
-        )
-        await save_post(session, editor, post, creation)
-    elif post.church_id == editor.church.id:
-        # A retry after a lost response. It may carry corrections made since the first request.
-        await save_if_current(session, editor, post, creation, base_version=1)
-    else:
+    post = await session.get(Post, creation.id) or Post(
+        id=creation.id,
+        church_id=editor.church.id,
+        author_id=editor.staff_user.id,
+        status=PostStatus.DRAFT,
+        version=0,
+    )
+    if post.church_id != editor.church.id:
         raise ConflictError(f"post_id={creation.id} is in use")
+    await save_if_current(session, editor, post, creation, base_version=0, edit_id=creation.id)
 
 
 async def update_post(
     session: AsyncSession, editor: StaffAccess, post_id: UUID, update: PostUpdate
 ) -> None:
     post = await lock_editable_post(session, editor.church.id, post_id)
-    await save_if_current(session, editor, post, update, base_version=update.version)
+    await save_if_current(
+        session, editor, post, update, base_version=update.version, edit_id=update.edit_id
+    )
 
 
-async def delete_post(session: AsyncSession, church_id: UUID, post_id: UUID) -> None:
+async def delete_post(
+    session: AsyncSession, church_id: UUID, post_id: UUID, base_version: int | None
+) -> None:
     post = await lock_editable_post(session, church_id, post_id)
     if post.status in RELEASED_STATUSES:
         raise ConflictError(
             f"A post with status={post.status} cannot be deleted", code="invalid_status_change"
         )
+    if base_version is not None:
+        check_version(post, base_version)
     await session.delete(post)
 
 
-async def save_if_current(
-    session: AsyncSession, editor: StaffAccess, post: Post, edit: PostInput, base_version: int
-) -> None:
-    if is_already_applied(post, edit, editor.church.time_zone):
-        return
+def check_version(post: Post, base_version: int) -> None:
     if post.version != base_version:
         raise ConflictError(
             f"The edit is based on version={base_version}, but the post has version={post.version}",
             code="stale_version",
         )
+
+
+async def save_if_current(
+    session: AsyncSession,
+    editor: StaffAccess,
+    post: Post,
+    edit: PostInput,
+    *,
+    base_version: int,
+    edit_id: UUID,
+) -> None:
+    if is_already_applied(post, edit, editor.church.time_zone):
+        return
+    # A client whose response was lost has a stale version, but overwrites only its own save.
+    if post.last_edit_id != edit_id:
+        check_version(post, base_version)
+    await check_edit(session, editor, post, edit)
+    post.last_edit_id = edit_id
     await save_post(session, editor, post, edit)
 
 
@@ -82,12 +98,13 @@ def get_scheduled_time(edit: PostInput, time_zone: str) -> datetime | None:
 
 
 def is_already_applied(post: Post, edit: PostInput, time_zone: str) -> bool:
-    has_same_content = all(getattr(post, name) == getattr(edit, name) for name in CONTENT_FIELDS)
-    has_same_schedule = (
-        post.status != PostStatus.SCHEDULED
-        or post.publish_at == get_scheduled_time(edit, time_zone)
-    )
-    return has_same_content and has_same_schedule and post.status == edit.status
+    if any(getattr(post, name) != getattr(edit, name) for name in CONTENT_FIELDS):
+        return False
+    if edit.status != PostStatus.SCHEDULED:
+        return post.status == edit.status
+    # The scheduler may have published the post since; that keeps its `publish_at`.
+    is_on_schedule = post.status in {PostStatus.SCHEDULED, PostStatus.PUBLISHED}
+    return is_on_schedule and post.publish_at == get_scheduled_time(edit, time_zone)
 
 
 async def check_edit(
@@ -118,8 +135,6 @@ async def check_edit(
 async def save_post(
     session: AsyncSession, editor: StaffAccess, post: Post, edit: PostInput
 ) -> None:
-    await check_edit(session, editor, post, edit)
-
     now = get_now()
     was_released = post.status in RELEASED_STATUSES
     if was_released and (post.title, post.body) != (edit.title, edit.body):

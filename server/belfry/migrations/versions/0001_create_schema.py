@@ -265,6 +265,7 @@ def upgrade() -> None:
         sa.Column("send_push", sa.Boolean(), nullable=False),
         sa.Column("push_text", sa.Text(), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("last_edit_id", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=True),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
