@@ -5,6 +5,7 @@ import logging
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from datetime import UTC
+from typing import Any
 from uuid import UUID
 
 import psycopg
@@ -19,6 +20,12 @@ from belfry.live.hub import LiveHub
 logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 1
+# The LISTEN connection never writes, so only TCP keepalives detect a database host that vanished.
+KEEPALIVE_ARGUMENTS: dict[str, Any] = {
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+}
 
 
 async def run_job_when_due(
@@ -34,26 +41,34 @@ async def run_job_when_due(
             logger.exception("Job name=%s failed", job.name)
 
 
+async def dispatch_notification(
+    notification: psycopg.Notify, hub: LiveHub, due_events: dict[str, asyncio.Event]
+) -> None:
+    match notification.channel:
+        case Channel.JOB_DUE if notification.payload in due_events:
+            due_events[notification.payload].set()
+        case Channel.CHURCH_CHANGED:
+            hub.schedule_church_change(UUID(notification.payload))
+        case Channel.FOLLOWS_CHANGED:
+            await hub.reload_follows(UUID(notification.payload))
+        case Channel.PUSH_STORED:
+            await hub.broadcast_push(UUID(notification.payload))
+
+
 async def listen_for_notifications(
     database_url: str, hub: LiveHub, due_events: dict[str, asyncio.Event]
 ) -> None:
+    """Signals sent during an outage are lost. Intervals cover the jobs, reconnects the sockets."""
     while True:
         try:
             async with await psycopg.AsyncConnection.connect(
-                database_url, autocommit=True, **CONNECTION_ARGUMENTS
+                database_url, autocommit=True, **CONNECTION_ARGUMENTS, **KEEPALIVE_ARGUMENTS
             ) as connection:
                 for channel in Channel:
                     await connection.execute(f"LISTEN {channel}")
-                async for notification in connection.notifies():
-                    match notification.channel:
-                        case Channel.JOB_DUE if notification.payload in due_events:
-                            due_events[notification.payload].set()
-                        case Channel.CHURCH_CHANGED:
-                            await hub.broadcast_church_change(UUID(notification.payload))
-                        case Channel.FOLLOWS_CHANGED:
-                            await hub.reload_follows(UUID(notification.payload))
-                        case Channel.PUSH_STORED:
-                            await hub.broadcast_push(UUID(notification.payload))
+                with hub.admit_clients():
+                    async for notification in connection.notifies():
+                        await dispatch_notification(notification, hub, due_events)
         except Exception:
             logger.exception("The LISTEN connection failed")
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)

@@ -1,3 +1,20 @@
-from belfry.context import Job
+from datetime import timedelta
 
-JOBS: list[Job] = []
+from sqlalchemy import delete
+
+from belfry.context import Job, Services
+from belfry.core.clock import get_now
+from belfry.core.settings import Settings
+from belfry.devices.models import Device
+
+MAX_DEVICE_IDLE_TIME = timedelta(days=365)
+
+
+async def prune_idle_devices(_: Settings, services: Services) -> None:
+    """Follows and subscriptions cascade. Deliveries are pruned when their messages expire."""
+    earliest_date = get_now().date() - MAX_DEVICE_IDLE_TIME
+    async with services.database.write_engine.begin() as connection:
+        await connection.execute(delete(Device).where(Device.last_seen_at < earliest_date))
+
+
+JOBS = [Job("prune_idle_devices", timedelta(days=1), prune_idle_devices)]

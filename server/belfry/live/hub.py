@@ -1,69 +1,120 @@
 """The sockets of one server process, and the fan-out of database notifications to them."""
 
 import asyncio
-from collections import defaultdict
-from dataclasses import dataclass, field
+from collections.abc import Collection, Iterator
+from contextlib import contextmanager
+from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 
 from belfry.core.database import Database
-from belfry.live.schemas import ChurchChangedMessage, PushReceivedMessage
-from belfry.push.models import PushDelivery, PushMessage
-from belfry.push.schemas import Push
-from belfry.push.service import select_pending_pushes
+from belfry.live.client import LiveClient
+from belfry.live.schemas import ChurchChangedMessage, LiveMessage, PushReceivedMessage
+from belfry.push.service import get_push, list_pending_devices
 from belfry.subscriptions.models import Follow
 
+# Merges a burst of edits into one message, and lets a new post's push go out ahead of it.
+CHURCH_CHANGE_DELAY_SECONDS = 0.5
+# Spreads the requests that follow one broadcast to about 200 a second for each process.
+JITTER_MS_PER_CLIENT = 5
 
-@dataclass(eq=False)
-class LiveClient:
-    device_id: UUID
-    church_ids: set[UUID] = field(default_factory=set)
-    # Each socket drains its own queue, so a stalled socket delays no other.
-    outbox: asyncio.Queue[str] = field(default_factory=asyncio.Queue)
+ClientIndex = dict[UUID, set[LiveClient]]
+
+
+def remove_from_index(index: ClientIndex, key: UUID, client: LiveClient) -> None:
+    clients = index.get(key, set())
+    clients.discard(client)
+    if not clients:
+        index.pop(key, None)
+
+
+def broadcast_message(clients: Collection[LiveClient], message: LiveMessage) -> None:
+    text = message.model_dump_json()
+    for client in clients:
+        client.enqueue_message(text)
 
 
 class LiveHub:
+    """Invariant: a client that stays in the hub misses no event after `add_client` returns."""
+
     def __init__(self, database: Database) -> None:
         self._database = database
-        self._clients_by_device_id: dict[UUID, set[LiveClient]] = defaultdict(set)
+        self._clients_by_device_id: ClientIndex = {}
+        self._clients_by_church_id: ClientIndex = {}
+        self._changed_church_ids: set[UUID] = set()
+        self._is_admitting = asyncio.Event()
+
+    @contextmanager
+    def admit_clients(self) -> Iterator[None]:
+        """Hold this while notifications are being received. Leaving it drops every client."""
+        self._is_admitting.set()
+        try:
+            yield
+        finally:
+            self._is_admitting.clear()
+            for client in chain.from_iterable(self._clients_by_device_id.values()):
+                client.drop()
 
     async def add_client(self, client: LiveClient) -> None:
-        self._clients_by_device_id[client.device_id].add(client)
-        await self.reload_follows(client.device_id)
+        await self._is_admitting.wait()
+        self._clients_by_device_id.setdefault(client.device_id, set()).add(client)
+        await self._load_follows(client)
 
     def remove_client(self, client: LiveClient) -> None:
-        clients = self._clients_by_device_id[client.device_id]
-        clients.discard(client)
-        if not clients:
-            del self._clients_by_device_id[client.device_id]
+        client.drop()
+        remove_from_index(self._clients_by_device_id, client.device_id, client)
+        self._set_church_ids(client, set())
 
     async def reload_follows(self, device_id: UUID) -> None:
-        if device_id not in self._clients_by_device_id:
-            return
-        async with self._database.read_engine.connect() as connection:
-            statement = select(Follow.church_id).where(Follow.device_id == device_id)
-            church_ids = set(await connection.scalars(statement))
-        for client in self._clients_by_device_id.get(device_id, ()):
-            client.church_ids = church_ids
+        for client in list(self._clients_by_device_id.get(device_id, ())):
+            await self._load_follows(client)
 
-    async def broadcast_church_change(self, church_id: UUID) -> None:
-        message = ChurchChangedMessage(church_id=church_id).model_dump_json()
-        for clients in self._clients_by_device_id.values():
-            for client in clients:
-                if church_id in client.church_ids:
-                    client.outbox.put_nowait(message)
+    def schedule_church_change(self, church_id: UUID) -> None:
+        if church_id in self._clients_by_church_id and church_id not in self._changed_church_ids:
+            self._changed_church_ids.add(church_id)
+            asyncio.get_running_loop().call_later(
+                CHURCH_CHANGE_DELAY_SECONDS, self._broadcast_church_change, church_id
+            )
 
     async def broadcast_push(self, message_id: UUID) -> None:
-        device_ids = literal(list(self._clients_by_device_id), ARRAY(Uuid))
         async with self._database.read_engine.connect() as connection:
-            rows = await connection.execute(
-                select_pending_pushes()
-                .add_columns(PushDelivery.device_id)
-                .where(PushMessage.id == message_id, PushDelivery.device_id == any_(device_ids))
+            push = await get_push(connection, message_id)
+            followers = self._clients_by_church_id.get(push.church_id)
+            if not followers:
+                return
+            device_ids = await list_pending_devices(
+                connection, message_id, {client.device_id for client in followers}
             )
-        for row in rows:
-            message = PushReceivedMessage(push=Push.model_validate(row)).model_dump_json()
-            for client in self._clients_by_device_id.get(row.device_id, ()):
-                client.outbox.put_nowait(message)
+        clients = [
+            client
+            for device_id in device_ids
+            for client in self._clients_by_device_id.get(device_id, ())
+        ]
+        max_jitter_ms = len(clients) * JITTER_MS_PER_CLIENT
+        broadcast_message(clients, PushReceivedMessage(push=push, max_jitter_ms=max_jitter_ms))
+
+    def _broadcast_church_change(self, church_id: UUID) -> None:
+        self._changed_church_ids.remove(church_id)
+        clients = self._clients_by_church_id.get(church_id, set())
+        max_jitter_ms = len(clients) * JITTER_MS_PER_CLIENT
+        broadcast_message(
+            clients, ChurchChangedMessage(church_id=church_id, max_jitter_ms=max_jitter_ms)
+        )
+
+    async def _load_follows(self, client: LiveClient) -> None:
+        async with client.follows_lock:
+            async with self._database.read_engine.connect() as connection:
+                church_ids = await connection.scalars(
+                    select(Follow.church_id).where(Follow.device_id == client.device_id)
+                )
+            # The socket can have closed during the query.
+            if not client.dropped.done():
+                self._set_church_ids(client, set(church_ids))
+
+    def _set_church_ids(self, client: LiveClient, church_ids: set[UUID]) -> None:
+        for church_id in client.church_ids - church_ids:
+            remove_from_index(self._clients_by_church_id, church_id, client)
+        for church_id in church_ids:
+            self._clients_by_church_id.setdefault(church_id, set()).add(client)
+        client.church_ids = church_ids

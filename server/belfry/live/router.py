@@ -1,15 +1,18 @@
 import asyncio
-from contextlib import suppress
+import logging
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
-from belfry.live.hub import LiveClient, LiveHub
+from belfry.live.client import LiveClient
+from belfry.live.hub import LiveHub
 from belfry.live.schemas import LiveGreeting, ReadyMessage
 
+logger = logging.getLogger(__name__)
 router = APIRouter()
 
 GREETING_TIMEOUT_SECONDS = 10
+READY_MESSAGE = ReadyMessage().model_dump_json()
 
 
 @router.websocket("/live")
@@ -18,6 +21,7 @@ async def serve_live_socket(socket: WebSocket) -> None:
     try:
         async with asyncio.timeout(GREETING_TIMEOUT_SECONDS):
             greeting = LiveGreeting.model_validate_json(await socket.receive_text())
+    # `receive_text` raises KeyError for a binary frame.
     except (TimeoutError, ValidationError, KeyError):
         await socket.close(status.WS_1008_POLICY_VIOLATION)
         return
@@ -26,18 +30,30 @@ async def serve_live_socket(socket: WebSocket) -> None:
 
     hub: LiveHub = socket.app.state.live_hub
     client = LiveClient(greeting.device_id)
-    writer = asyncio.create_task(write_outbox(socket, client))
+    reader = asyncio.create_task(wait_for_disconnect(socket))
+    writer = asyncio.create_task(write_messages(socket, hub, client))
+    try:
+        # A close frame would block behind a stalled socket's data; returning closes the transport.
+        await asyncio.wait([reader, writer, client.dropped], return_when=asyncio.FIRST_COMPLETED)
+    finally:
+        reader.cancel()
+        writer.cancel()
+        hub.remove_client(client)
+
+
+async def wait_for_disconnect(socket: WebSocket) -> None:
+    """Every frame after the greeting is a keepalive, and is ignored."""
+    while (await socket.receive())["type"] != "websocket.disconnect":
+        pass
+
+
+async def write_messages(socket: WebSocket, hub: LiveHub, client: LiveClient) -> None:
     try:
         await hub.add_client(client)
-        client.outbox.put_nowait(ReadyMessage().model_dump_json())
-        while (await socket.receive())["type"] != "websocket.disconnect":
-            pass
-    finally:
-        hub.remove_client(client)
-        writer.cancel()
-
-
-async def write_outbox(socket: WebSocket, client: LiveClient) -> None:
-    with suppress(WebSocketDisconnect):
+        await socket.send_text(READY_MESSAGE)
         while True:
             await socket.send_text(await client.outbox.get())
+    except WebSocketDisconnect:
+        pass
+    except Exception as error:
+        logger.warning("Closing a socket after error=%r", error)

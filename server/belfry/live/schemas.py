@@ -1,7 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
-from pydantic import ConfigDict
+from pydantic import ConfigDict, Field
 
 from belfry.core.schemas import ApiModel, RequestModel
 from belfry.push.schemas import Push
@@ -23,11 +23,17 @@ class ReadyMessage(LiveMessage):
     type: Literal["ready"] = "ready"
 
 
-class ChurchChangedMessage(LiveMessage):
+class BroadcastMessage(LiveMessage):
+    max_jitter_ms: int = Field(
+        description="The client waits a random time up to this before its follow-up request."
+    )
+
+
+class ChurchChangedMessage(BroadcastMessage):
     type: Literal["churchChanged"] = "churchChanged"
     church_id: UUID
 
 
-class PushReceivedMessage(LiveMessage):
+class PushReceivedMessage(BroadcastMessage):
     type: Literal["push"] = "push"
     push: Push

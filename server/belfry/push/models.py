@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.core.database import Base, CreationTime, UuidPrimaryKey
@@ -15,7 +15,7 @@ class PushKind(StrEnum):
 
 
 class PushStatus(StrEnum):
-    # NONE is never stored: it is the status of a post that has no message.
+    # The status of a post that has no message, and of a message that expired unsent.
     NONE = "none"
     QUEUED = "queued"
     SENT = "sent"
@@ -26,7 +26,9 @@ class PushMessage(Base):
     __tablename__ = "push_messages"
     __table_args__ = (
         Index(
-            "ix_push_messages_due", "next_attempt_at", postgresql_where=text("status = 'queued'")
+            "ix_push_messages_unsent",
+            "next_attempt_at",
+            postgresql_where=text("status IN ('queued', 'failed')"),
         ),
     )
 
@@ -54,7 +56,16 @@ class PushDelivery(Base):
     """One message for one device. It has no foreign keys: they triple the cost of a fan-out."""
 
     __tablename__ = "push_deliveries"
+    __table_args__ = (
+        Index(
+            "ix_push_deliveries_uncounted",
+            "message_id",
+            postgresql_where=text("acknowledged_at IS NOT NULL AND NOT is_counted"),
+        ),
+    )
 
     message_id: Mapped[UUID] = mapped_column(primary_key=True)
     device_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     acknowledged_at: Mapped[datetime | None]
+    # True once the acknowledgement is included in the message's `displayed_count`.
+    is_counted: Mapped[bool] = mapped_column(server_default=false())

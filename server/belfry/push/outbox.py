@@ -1,15 +1,16 @@
-"""What other features call to queue, retarget and cancel push messages."""
+"""What other features call to queue, retarget, cancel and retry push messages."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from belfry.core.channels import Channel, notify_channel
 from belfry.core.clock import get_now
-from belfry.push.models import PushKind, PushMessage
+from belfry.core.errors import ConflictError, NotFoundError
+from belfry.push.models import PushKind, PushMessage, PushStatus
 
 SEND_PUSHES_JOB_NAME = "send_due_pushes"
 MAX_PUSH_LIFETIME = timedelta(hours=48)
@@ -61,3 +62,17 @@ async def expire_pushes(session: AsyncSession, *filters: ColumnElement[bool]) ->
     await session.execute(
         update(PushMessage).where(*filters, PushMessage.expires_at > now).values(expires_at=now)
     )
+
+
+async def retry_post_push(session: AsyncSession, church_id: UUID, post_id: UUID) -> None:
+    """Queue the post's failed message again. A queued or sent message stays as it is."""
+    message = await session.scalar(
+        select(PushMessage).filter_by(church_id=church_id, post_id=post_id).with_for_update()
+    )
+    if message is None:
+        raise NotFoundError(f"No push message with post_id={post_id}")
+    if message.expires_at <= get_now():
+        raise ConflictError(f"The message has expires_at={message.expires_at}", code="push_expired")
+    if message.status == PushStatus.FAILED:
+        message.status = PushStatus.QUEUED
+        await notify_channel(session, Channel.JOB_DUE, SEND_PUSHES_JOB_NAME)

@@ -39,3 +39,9 @@ def select_recipient_tokens(list_ids: Sequence[UUID]) -> Select[str | None]:
 async def count_recipients(session: AsyncSession, list_ids: Sequence[UUID]) -> int:
     tokens = select_recipient_tokens(list_ids).subquery()
     return (await session.execute(select(func.count()).select_from(tokens))).scalar_one()
+
+
+async def list_recipient_tokens(session: AsyncSession, list_ids: Sequence[UUID]) -> list[str]:
+    # One array is parsed several times faster than a row for each token.
+    tokens = select_recipient_tokens(list_ids).with_only_columns(func.array_agg(Device.push_token))
+    return await session.scalar(tokens) or []

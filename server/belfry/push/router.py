@@ -1,7 +1,11 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
+from fastapi import APIRouter, Path
+
+from belfry.auth.dependencies import Editor
 from belfry.core.schemas import Page
-from belfry.push import service
+from belfry.push import outbox, service
 from belfry.push.schemas import Push, PushAcknowledgement
 from belfry.web.dependencies import DeviceId, ReadConnection, Transaction
 
@@ -10,6 +14,7 @@ router = APIRouter(tags=["pushes"])
 
 @router.get("/pushes")
 async def list_pushes(device_id: DeviceId, connection: ReadConnection) -> Page[Push]:
+    """List the device's pending pushes, oldest first."""
     return Page(items=await service.list_pending_pushes(connection, device_id), next_cursor=None)
 
 
@@ -17,4 +22,11 @@ async def list_pushes(device_id: DeviceId, connection: ReadConnection) -> Page[P
 async def acknowledge_pushes(
     acknowledgement: PushAcknowledgement, device_id: DeviceId, session: Transaction
 ) -> None:
-    await service.acknowledge_pushes(await session.connection(), device_id, acknowledgement.ids)
+    await service.acknowledge_pushes(session, device_id, acknowledgement.ids)
+
+
+@router.post("/staff/churches/{churchId}/posts/{postId}/push/retry", status_code=204)
+async def retry_post_push(
+    post_id: Annotated[UUID, Path(alias="postId")], editor: Editor, session: Transaction
+) -> None:
+    await outbox.retry_post_push(session, editor.church.id, post_id)

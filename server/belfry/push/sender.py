@@ -2,8 +2,10 @@ from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import Text, any_, literal, select
+from sqlalchemy import exc as database_errors
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
+from belfry.adapters.push import TransientPushError
 from belfry.core.channels import Channel, notify_channel
 from belfry.core.database import Database
 from belfry.devices.models import Device
@@ -21,10 +23,13 @@ class DatabasePushSender:
         recipients = select(literal(message_id), Device.id).where(
             Device.push_token == any_(literal(list(tokens), ARRAY(Text)))
         )
-        async with self._database.open_transaction() as session:
-            await session.execute(
-                insert(PushDelivery)
-                .from_select(["message_id", "device_id"], recipients)
-                .on_conflict_do_nothing()
-            )
-            await notify_channel(session, Channel.PUSH_STORED, message_id)
+        try:
+            async with self._database.open_transaction() as session:
+                await session.execute(
+                    insert(PushDelivery)
+                    .from_select(["message_id", "device_id"], recipients)
+                    .on_conflict_do_nothing()
+                )
+                await notify_channel(session, Channel.PUSH_STORED, message_id)
+        except (database_errors.OperationalError, database_errors.TimeoutError) as error:
+            raise TransientPushError("The database is unavailable") from error

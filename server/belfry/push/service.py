@@ -1,12 +1,11 @@
 """A device's pending deliveries."""
 
-from collections.abc import Sequence
-from typing import Any
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, any_, select, update
-from sqlalchemy.ext.asyncio import AsyncConnection
-from sqlalchemy.orm import aliased
+from sqlalchemy import ColumnElement, Uuid, any_, literal, select, update
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from belfry.churches.models import Church
 from belfry.core.clock import get_now
@@ -16,41 +15,61 @@ from belfry.push.recipients import select_push_subscriptions
 from belfry.push.schemas import MAX_PUSHES_PER_REQUEST, Push
 from belfry.subscriptions.models import Subscription
 
+SELECT_PUSHES = select(
+    *list_schema_columns(PushMessage, Push), Church.name.label("church_name")
+).join_from(PushMessage, Church)
 
-def select_pending_pushes() -> Select[*tuple[Any, ...]]:
-    """Select unacknowledged, unexpired deliveries whose device is still a recipient."""
-    sender = aliased(Church)
-    is_still_recipient = (
-        select_push_subscriptions()
-        .where(
-            Subscription.device_id == PushDelivery.device_id,
-            Subscription.list_id == any_(PushMessage.list_ids),
-        )
-        .exists()
+IS_STILL_RECIPIENT = (
+    select_push_subscriptions()
+    .where(
+        Subscription.device_id == PushDelivery.device_id,
+        Subscription.list_id == any_(PushMessage.list_ids),
     )
-    return (
-        select(*list_schema_columns(PushMessage, Push), sender.name.label("church_name"))
-        .join_from(PushDelivery, PushMessage, PushMessage.id == PushDelivery.message_id)
-        .join(sender, sender.id == PushMessage.church_id)
-        .where(PushDelivery.acknowledged_at.is_(None), PushMessage.expires_at > get_now())
-        .where(is_still_recipient)
-    )
+    .correlate(PushDelivery, PushMessage)
+    .exists()
+)
+
+
+def build_pending_filter() -> ColumnElement[bool]:
+    """Match the unacknowledged, unexpired deliveries whose device is still a recipient."""
+    is_unexpired = PushMessage.expires_at > get_now()
+    return PushDelivery.acknowledged_at.is_(None) & is_unexpired & IS_STILL_RECIPIENT
+
+
+async def get_push(connection: AsyncConnection, message_id: UUID) -> Push:
+    rows = await connection.execute(SELECT_PUSHES.where(PushMessage.id == message_id))
+    return Push.model_validate(rows.one())
 
 
 async def list_pending_pushes(connection: AsyncConnection, device_id: UUID) -> list[Push]:
+    """Return the oldest pending pushes. Acknowledging them brings the next ones into range."""
     rows = await connection.execute(
-        select_pending_pushes()
-        .where(PushDelivery.device_id == device_id)
+        SELECT_PUSHES.join(PushDelivery, PushDelivery.message_id == PushMessage.id)
+        .where(PushDelivery.device_id == device_id, build_pending_filter())
         .order_by(PushMessage.created_at)
         .limit(MAX_PUSHES_PER_REQUEST)
     )
     return [Push.model_validate(row) for row in rows]
 
 
+async def list_pending_devices(
+    connection: AsyncConnection, message_id: UUID, device_ids: Collection[UUID]
+) -> Sequence[UUID]:
+    """Return those of `device_ids` for which the message is pending."""
+    pending_ids = await connection.scalars(
+        select(PushDelivery.device_id)
+        .join(PushMessage, PushMessage.id == PushDelivery.message_id)
+        .where(PushMessage.id == message_id, build_pending_filter())
+        .where(PushDelivery.device_id == any_(literal(list(device_ids), ARRAY(Uuid))))
+    )
+    return pending_ids.all()
+
+
 async def acknowledge_pushes(
-    connection: AsyncConnection, device_id: UUID, message_ids: Sequence[UUID]
+    session: AsyncSession, device_id: UUID, message_ids: Sequence[UUID]
 ) -> None:
-    acknowledged = (
+    """Lock only the device's own rows; `count_acknowledgements` updates the shared messages."""
+    await session.execute(
         update(PushDelivery)
         .where(
             PushDelivery.device_id == device_id,
@@ -58,11 +77,5 @@ async def acknowledge_pushes(
             PushDelivery.acknowledged_at.is_(None),
         )
         .values(acknowledged_at=get_now())
-        .returning(PushDelivery.message_id)
-        .cte()
-    )
-    await connection.execute(
-        update(PushMessage)
-        .where(PushMessage.id == acknowledged.c.message_id)
-        .values(displayed_count=PushMessage.displayed_count + 1)
+        .execution_options(synchronize_session=False)
     )

@@ -1,6 +1,10 @@
 import type { NotificationServices } from '../notifications';
+import { createNativeNotifier } from './notifier';
+import { ServerPushGateway } from '../push/ServerPushGateway';
+
+const notifier = createNativeNotifier();
 
 export const nativeNotificationServices: NotificationServices = {
-  notifier: { getPermission: async () => 'granted', requestPermission: async () => 'granted' },
-  pushGateway: { register: async () => null, onReceive: () => () => {} },
+  notifier,
+  pushGateway: new ServerPushGateway(notifier),
 };

@@ -81,10 +81,18 @@ def upgrade() -> None:
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_counted", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.PrimaryKeyConstraint("message_id", "device_id", name=op.f("pk_push_deliveries")),
     )
     op.create_index(
         op.f("ix_push_deliveries_device_id"), "push_deliveries", ["device_id"], unique=False
+    )
+    op.create_index(
+        "ix_push_deliveries_uncounted",
+        "push_deliveries",
+        ["message_id"],
+        unique=False,
+        postgresql_where=sa.text("acknowledged_at IS NOT NULL AND NOT is_counted"),
     )
     op.create_table(
         "queued_emails",
@@ -392,14 +400,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("key", name=op.f("uq_push_messages_key")),
         sa.UniqueConstraint("post_id", name=op.f("uq_push_messages_post_id")),
     )
+    op.create_index(op.f("ix_push_messages_event_id"), "push_messages", ["event_id"], unique=False)
     op.create_index(
-        "ix_push_messages_due",
+        "ix_push_messages_unsent",
         "push_messages",
         ["next_attempt_at"],
         unique=False,
-        postgresql_where=sa.text("status = 'queued'"),
+        postgresql_where=sa.text("status IN ('queued', 'failed')"),
     )
-    op.create_index(op.f("ix_push_messages_event_id"), "push_messages", ["event_id"], unique=False)
     op.create_table(
         "subscriptions",
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -420,12 +428,12 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_subscriptions_list_id"), table_name="subscriptions")
     op.drop_table("subscriptions")
-    op.drop_index(op.f("ix_push_messages_event_id"), table_name="push_messages")
     op.drop_index(
-        "ix_push_messages_due",
+        "ix_push_messages_unsent",
         table_name="push_messages",
-        postgresql_where=sa.text("status = 'queued'"),
+        postgresql_where=sa.text("status IN ('queued', 'failed')"),
     )
+    op.drop_index(op.f("ix_push_messages_event_id"), table_name="push_messages")
     op.drop_table("push_messages")
     op.drop_index(op.f("ix_attachments_post_id"), table_name="attachments")
     op.drop_table("attachments")
@@ -460,6 +468,11 @@ def downgrade() -> None:
     op.drop_table("search_words")
     op.drop_index(op.f("ix_queued_emails_next_attempt_at"), table_name="queued_emails")
     op.drop_table("queued_emails")
+    op.drop_index(
+        "ix_push_deliveries_uncounted",
+        table_name="push_deliveries",
+        postgresql_where=sa.text("acknowledged_at IS NOT NULL AND NOT is_counted"),
+    )
     op.drop_index(op.f("ix_push_deliveries_device_id"), table_name="push_deliveries")
     op.drop_table("push_deliveries")
     op.drop_table("devices")

@@ -1,6 +1,8 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
+import type { ReaderPost } from '@/api/generated/types.gen';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NextEventCard } from '@/features/events/presentation/components/NextEventCard';
@@ -13,8 +15,10 @@ import { formatTimeAgo } from '@/utils/dates';
 
 import { isPostUnread } from '../../domain/unread';
 import { FeedFooter } from '../components/FeedFooter';
+import { NewPostsButton } from '../components/NewPostsButton';
 import { HeroPostCard, PostCard } from '../components/PostCard';
 import { useFeed } from '../hooks/useFeed';
+import { useNewPosts } from '../hooks/useNewPosts';
 
 export function NewsScreen() {
   const { cache, follow } = useChurchHome();
@@ -24,6 +28,13 @@ export function NewsScreen() {
   const lists = selectVisibleLists(cache?.lists ?? [], follow);
   const selectedList = lists.find((list) => list.id === chosenListId);
   const feed = useFeed(cache, selectedList?.id ?? null);
+  const newPosts = useNewPosts(feed.posts, cache?.posts);
+  const listRef = useRef<FlashListRef<ReaderPost>>(null);
+
+  function scrollToNewPosts(): void {
+    listRef.current?.scrollToTop({ animated: false });
+    newPosts.showNewPosts();
+  }
 
   const emptyState = (
     <EmptyState
@@ -35,7 +46,10 @@ export function NewsScreen() {
 
   return (
     <HomeTabList
-      data={feed.posts}
+      ref={listRef}
+      data={newPosts.visiblePosts}
+      onScroll={newPosts.onScroll}
+      overlay={newPosts.hasNewPosts && <NewPostsButton onPress={scrollToNewPosts} />}
       keyExtractor={(post) => post.id}
       renderItem={({ item: post, index }) => {
         const CardComponent = index === 0 && post.pinned ? HeroPostCard : PostCard;
