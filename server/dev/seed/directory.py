@@ -5,8 +5,8 @@ from belfry.churches.service import create_church
 from belfry.context import Services
 from belfry.staff.models import StaffRole
 from dev.seed import content
-from dev.seed.files import seed_logo
 from dev.seed.logins import EDITOR_EMAIL, OWNER_EMAIL
+from dev.seed.logos import seed_logo
 from dev.seed.operator import seed_back_office
 from dev.seed.showcase import build_post, create_showcase_church, get_default_list, seed_staff_user
 

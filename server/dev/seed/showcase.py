@@ -14,8 +14,9 @@ from belfry.posts.models import Post, PostStatus
 from belfry.staff.models import StaffMembership, StaffRole, StaffUser
 from dev.seed import content
 from dev.seed.events import seed_events
-from dev.seed.files import seed_attachments, seed_logo
+from dev.seed.files import seed_attachments
 from dev.seed.logins import get_password_hash
+from dev.seed.logos import seed_logo
 
 
 def build_post(church: Church, list_id: UUID, seed_post: content.SeedPost) -> Post:
