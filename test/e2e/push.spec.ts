@@ -97,7 +97,7 @@ test('a reader who has scrolled down keeps their position and gets New posts', a
   const church = await backend.createChurch({ hasContent: true });
   const deviceId = await backend.createFollower(church, ['General', 'Youth', 'Choir']);
   const page = await openPhone(routes.churchHome(church.id), { deviceId });
-  const card = getButton(page, /Community lunch/);
+  const card = getButton(page, /Bowling night/);
   await card.evaluate((element) => element.scrollIntoView({ block: 'start' }));
   const position = await card.boundingBox();
 
