@@ -1,0 +1,1 @@
+export { PostEditorScreen as default } from '@/features/staff-posts/presentation/screens/PostEditorScreen';

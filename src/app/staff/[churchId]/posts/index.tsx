@@ -1,0 +1,1 @@
+export { StaffPostsScreen as default } from '@/features/staff-posts/presentation/screens/StaffPostsScreen';
