@@ -7,6 +7,8 @@ import { buildApiUrl } from '@/api/client';
 import { Icon } from '@/components/ui/Icon';
 import { createStyles } from '@/theme/createStyles';
 
+import { buildLogoTilePath } from '../../domain/logo';
+
 const CORNER_RATIO = 0.28;
 
 interface ChurchLogoProps {
@@ -14,7 +16,7 @@ interface ChurchLogoProps {
   size?: number;
 }
 
-/** The logo on a white tile, or a church icon if there is none or it cannot be loaded. */
+/** The logo's square tile, or a church icon if there is none or it cannot be loaded. */
 export function ChurchLogo({ logoUrl, size = 48 }: ChurchLogoProps) {
   const styles = useStyles();
   const [failedUrl, setFailedUrl] = useState<string>();
@@ -31,7 +33,7 @@ export function ChurchLogo({ logoUrl, size = 48 }: ChurchLogoProps) {
     <Image
       accessibilityLabel="Church logo"
       accessibilityIgnoresInvertColors
-      source={buildApiUrl(logoUrl)}
+      source={buildApiUrl(buildLogoTilePath(logoUrl))}
       recyclingKey={logoUrl}
       contentFit="contain"
       onError={() => setFailedUrl(logoUrl)}

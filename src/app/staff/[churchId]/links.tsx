@@ -1,0 +1,1 @@
+export { LinksEditorScreen as default } from '@/features/link-editor/presentation/screens/LinksEditorScreen';

@@ -1,0 +1,1 @@
+export { ListsEditorScreen as default } from '@/features/lists/presentation/screens/ListsEditorScreen';

@@ -1,0 +1,1 @@
+export { ChurchProfileScreen as default } from '@/features/church-profile/presentation/screens/ChurchProfileScreen';

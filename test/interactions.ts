@@ -1,0 +1,11 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for the button, then presses it. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Waits for the input, then replaces its text. */
+export async function typeInto(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
