@@ -13,6 +13,7 @@ import { Sheet } from './Sheet';
 interface EditorSheetProps<Values extends FieldValues> extends PropsWithChildren {
   title: string;
   control: Control<Values>;
+  saveLabel?: string;
   isSaving: boolean;
   onSave: () => void;
   /** Omit it for an item that does not exist yet. */
@@ -22,7 +23,16 @@ interface EditorSheetProps<Values extends FieldValues> extends PropsWithChildren
 
 /** A sheet that creates, edits or deletes one item. It asks before it discards changes. */
 export function EditorSheet<Values extends FieldValues>(props: EditorSheetProps<Values>) {
-  const { title, control, isSaving, onSave, deletion, onClose, children } = props;
+  const {
+    title,
+    control,
+    saveLabel = 'Save',
+    isSaving,
+    onSave,
+    deletion,
+    onClose,
+    children,
+  } = props;
   const { isDirty } = useFormState({ control });
   const isOnline = useIsOnline();
 
@@ -38,7 +48,7 @@ export function EditorSheet<Values extends FieldValues>(props: EditorSheetProps<
         <>
           <OfflineBanner detail="Saving needs a connection." />
           <FormError control={control} />
-          <Button label="Save" isBusy={isSaving} isDisabled={!isOnline} onPress={onSave} />
+          <Button label={saveLabel} isBusy={isSaving} isDisabled={!isOnline} onPress={onSave} />
           {deletion && (
             <Button variant="destructive" icon={Trash} isDisabled={!isOnline} {...deletion} />
           )}
