@@ -1,15 +1,21 @@
-from alembic import context
-from sqlalchemy import NullPool, create_engine
+from importlib import import_module
 
-import belfry.features  # noqa: F401  Importing the features registers their tables.
-from belfry.core.database import CONNECTION_ARGUMENTS, Base, build_driver_url
+from alembic import context
+from sqlalchemy import func, select
+
+from belfry.core.database import Base
 from belfry.core.settings import DatabaseSettings
+from belfry.migrations.commands import create_migration_engine
+
+MIGRATION_LOCK_ID = int.from_bytes(b"belfry")
+
+# Importing the features registers their tables.
+import_module("belfry.features")
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
-engine = create_engine(
-    build_driver_url(database_url), poolclass=NullPool, connect_args=CONNECTION_ARGUMENTS
-)
-with engine.connect() as connection:
+with create_migration_engine(database_url).connect() as connection:
     context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
+        # Machines that migrate at the same time run one after another.
+        connection.execute(select(func.pg_advisory_xact_lock(MIGRATION_LOCK_ID)))
         context.run_migrations()

@@ -77,6 +77,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("push_token", name=op.f("uq_devices_push_token")),
     )
     op.create_table(
+        "operators",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operators")),
+        sa.UniqueConstraint("email", name=op.f("uq_operators_email")),
+    )
+    op.create_table(
         "push_deliveries",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -151,6 +160,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_church_requests")),
     )
     op.create_index(op.f("ix_church_requests_status"), "church_requests", ["status"], unique=False)
+    op.create_table(
+        "custom_app_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("church_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("app_name", sa.Text(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "approved",
+                "rejected",
+                name="customapprequeststatus",
+                native_enum=False,
+                length=20,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["church_id"], ["churches.id"], name=op.f("fk_custom_app_requests_church_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_custom_app_requests")),
+        sa.UniqueConstraint("church_id", name=op.f("uq_custom_app_requests_church_id")),
+    )
     op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -246,6 +282,22 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("email", name=op.f("pk_magic_links")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_magic_links_token_hash")),
+    )
+    op.create_table(
+        "operator_sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("operator_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["operator_id"],
+            ["operators.id"],
+            name=op.f("fk_operator_sessions_operator_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_operator_sessions")),
+    )
+    op.create_index(
+        op.f("ix_operator_sessions_operator_id"), "operator_sessions", ["operator_id"], unique=False
     )
     op.create_table(
         "posts",
@@ -448,6 +500,8 @@ def downgrade() -> None:
     op.drop_index("ix_posts_changes", table_name="posts")
     op.drop_index(op.f("ix_posts_author_id"), table_name="posts")
     op.drop_table("posts")
+    op.drop_index(op.f("ix_operator_sessions_operator_id"), table_name="operator_sessions")
+    op.drop_table("operator_sessions")
     op.drop_table("magic_links")
     op.drop_index(op.f("ix_lists_church_id"), table_name="lists")
     op.drop_table("lists")
@@ -462,6 +516,7 @@ def downgrade() -> None:
     )
     op.drop_index("ix_events_changes", table_name="events")
     op.drop_table("events")
+    op.drop_table("custom_app_requests")
     op.drop_index(op.f("ix_church_requests_status"), table_name="church_requests")
     op.drop_table("church_requests")
     op.drop_table("staff_users")
@@ -475,6 +530,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_push_deliveries_device_id"), table_name="push_deliveries")
     op.drop_table("push_deliveries")
+    op.drop_table("operators")
     op.drop_table("devices")
     op.drop_index(
         "ix_churches_search_terms",

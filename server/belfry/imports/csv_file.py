@@ -1,0 +1,87 @@
+"""Reads the rows of a CSV file as spreadsheets save it, without holding them in memory."""
+
+import csv
+from collections.abc import Iterator
+from dataclasses import dataclass
+from itertools import islice
+from pathlib import Path
+
+import charset_normalizer
+
+from belfry.imports.errors import InvalidFileError
+from belfry.imports.header import Header, find_header
+
+MAX_ROW_COUNT = 500_000
+MAX_FILE_BYTES = 256 * 1024 * 1024
+# The signatures of ZIP (.xlsx, .ods, .numbers) and OLE (.xls) files.
+WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
+SAVE_AS_CSV_ADVICE = 'In the spreadsheet, choose File > Save As > "CSV UTF-8", and import that.'
+
+
+@dataclass(frozen=True)
+class CsvRow:
+    line_number: int
+    cells: list[str]
+
+
+@dataclass(frozen=True)
+class CsvFile:
+    path: Path
+    encoding: str
+    header: Header
+    row_count: int
+
+    def read_rows(self) -> Iterator[CsvRow]:
+        return read_rows(self.path, self.encoding, self.header)
+
+
+def detect_encoding(path: Path) -> str:
+    if path.stat().st_size > MAX_FILE_BYTES:
+        raise InvalidFileError(f"The file exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}. Split it.")
+    data = path.read_bytes()
+    if data.startswith(WORKBOOK_SIGNATURES):
+        raise InvalidFileError(f"The file is a workbook, not CSV. {SAVE_AS_CSV_ADVICE}")
+    match = charset_normalizer.from_bytes(data, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
+    if match is None:
+        raise InvalidFileError(
+            f"The file is not UTF-8, UTF-16 or Windows-1252 text. {SAVE_AS_CSV_ADVICE}"
+        )
+    return match.encoding
+
+
+def read_rows(path: Path, encoding: str, header: Header) -> Iterator[CsvRow]:
+    """Skip blank rows and repeated headers. A row's number is that of its first line."""
+    with path.open(encoding=encoding, newline="") as file:
+        reader = csv.reader(
+            islice(file, header.line_number, None),
+            delimiter=header.delimiter,
+            skipinitialspace=True,
+            strict=True,
+        )
+        line_number = header.line_number + 1
+        try:
+            for cells in reader:
+                if "".join(cells).strip() and cells != header.headings:
+                    yield CsvRow(line_number, cells)
+                line_number = header.line_number + reader.line_num + 1
+        except csv.Error as error:
+            raise InvalidFileError(
+                f"line {line_number}: check the row's quotation marks ({error})"
+            ) from None
+
+
+def open_csv_file(path: Path) -> CsvFile:
+    encoding = detect_encoding(path)
+    try:
+        with path.open(encoding=encoding, newline="") as file:
+            header = find_header(file)
+        row_count = sum(1 for _ in islice(read_rows(path, encoding, header), MAX_ROW_COUNT + 1))
+    except (UnicodeError, csv.Error) as error:
+        raise InvalidFileError(f"The file is not CSV ({error}). {SAVE_AS_CSV_ADVICE}") from None
+    if row_count > MAX_ROW_COUNT:
+        raise InvalidFileError(f"The file has more than {MAX_ROW_COUNT:,} rows. Split it.")
+    if row_count == 0:
+        raise InvalidFileError(
+            f"The file has no rows below the header on line {header.line_number}"
+        )
+    return CsvFile(path, encoding, header, row_count)
