@@ -12,6 +12,7 @@ from contextlib import ExitStack, closing, contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import IO
 
 from dev.settings import build_development_settings
 
@@ -80,10 +81,13 @@ def run_servers(
     *,
     worker_count: int = 1,
     environment: Mapping[str, str] | None = None,
+    module: str = "belfry",
+    output: IO[bytes] | int | None = None,
 ) -> Iterator[list[ServerProcess]]:
     """Start `count` servers, wait until each answers, and kill them afterwards.
 
     They share `database_url` and a temporary storage directory. `environment` overrides settings.
+    `module` provides the `serve` command, and `output` receives its stdout and stderr.
     """
     with TemporaryDirectory() as storage_directory, ExitStack() as stack:
         defaults = build_server_environment(database_url, Path(storage_directory))
@@ -91,9 +95,11 @@ def run_servers(
         for port in find_free_ports(count):
             options = [f"--host={HOST}", f"--port={port}", f"--workers={worker_count}"]
             process = subprocess.Popen(
-                [sys.executable, "-m", "belfry", "serve", *options],
+                [sys.executable, "-m", module, "serve", *options],
                 cwd=SERVER_DIRECTORY,
                 env={**defaults, **(environment or {})},
+                stdout=output,
+                stderr=output,
                 start_new_session=True,
             )
             servers.append(ServerProcess(process, port))

@@ -5,7 +5,7 @@ from uuid import UUID
 MAX_QUEUED_MESSAGES = 100
 
 
-@dataclass(eq=False)
+@dataclass(eq=False, slots=True)
 class LiveClient:
     """One socket. It drains its own queue, so a stalled socket delays no other."""
 
@@ -13,14 +13,23 @@ class LiveClient:
     church_ids: set[UUID] = field(default_factory=set)
     # Orders the reloads of `church_ids`, so that an old result never replaces a newer one.
     follows_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
-    outbox: asyncio.Queue[str] = field(default_factory=lambda: asyncio.Queue(MAX_QUEUED_MESSAGES))
     dropped: asyncio.Future[None] = field(default_factory=asyncio.Future)
+    # An asyncio.Queue would add 3 KB to every socket.
+    _messages: list[str] = field(default_factory=list)
+    _has_messages: asyncio.Event = field(default_factory=asyncio.Event)
 
     def enqueue_message(self, message: str) -> None:
-        try:
-            self.outbox.put_nowait(message)
-        except asyncio.QueueFull:
+        if len(self._messages) >= MAX_QUEUED_MESSAGES:
             self.drop()
+            return
+        self._messages.append(message)
+        self._has_messages.set()
+
+    async def dequeue_message(self) -> str:
+        if not self._messages:
+            self._has_messages.clear()
+            await self._has_messages.wait()
+        return self._messages.pop(0)
 
     def drop(self) -> None:
         """End the connection. The app reconnects, and fetches what it missed over HTTP."""

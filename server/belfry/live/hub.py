@@ -11,7 +11,7 @@ from sqlalchemy import select
 from belfry.core.database import Database
 from belfry.live.client import LiveClient
 from belfry.live.schemas import ChurchChangedMessage, LiveMessage, PushReceivedMessage
-from belfry.push.service import get_push, list_pending_devices
+from belfry.push.service import get_push, list_unacknowledged_devices
 from belfry.subscriptions.models import Follow
 
 # Merges a burst of edits into one message, and lets a new post's push go out ahead of it.
@@ -78,12 +78,13 @@ class LiveHub:
             )
 
     async def broadcast_push(self, message_id: UUID) -> None:
+        """The recipients were resolved just before this signal, and are not checked again."""
         async with self._database.read_engine.connect() as connection:
             push = await get_push(connection, message_id)
             followers = self._clients_by_church_id.get(push.church_id)
             if not followers:
                 return
-            device_ids = await list_pending_devices(
+            device_ids = await list_unacknowledged_devices(
                 connection, message_id, {client.device_id for client in followers}
             )
         clients = [

@@ -20,7 +20,7 @@ async def serve_live_socket(socket: WebSocket) -> None:
     await socket.accept()
     try:
         async with asyncio.timeout(GREETING_TIMEOUT_SECONDS):
-            greeting = LiveGreeting.model_validate_json(await socket.receive_text())
+            device_id = LiveGreeting.model_validate_json(await socket.receive_text()).device_id
     # `receive_text` raises KeyError for a binary frame.
     except (TimeoutError, ValidationError, KeyError):
         await socket.close(status.WS_1008_POLICY_VIOLATION)
@@ -29,7 +29,7 @@ async def serve_live_socket(socket: WebSocket) -> None:
         return
 
     hub: LiveHub = socket.app.state.live_hub
-    client = LiveClient(greeting.device_id)
+    client = LiveClient(device_id)
     reader = asyncio.create_task(wait_for_disconnect(socket))
     writer = asyncio.create_task(write_messages(socket, hub, client))
     try:
@@ -52,7 +52,7 @@ async def write_messages(socket: WebSocket, hub: LiveHub, client: LiveClient) ->
         await hub.add_client(client)
         await socket.send_text(READY_MESSAGE)
         while True:
-            await socket.send_text(await client.outbox.get())
+            await socket.send_text(await client.dequeue_message())
     except WebSocketDisconnect:
         pass
     except Exception as error:

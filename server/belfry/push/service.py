@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, literal, select, update
+from sqlalchemy import Uuid, any_, func, intersect, literal, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
@@ -19,22 +19,6 @@ SELECT_PUSHES = select(
     *list_schema_columns(PushMessage, Push), Church.name.label("church_name")
 ).join_from(PushMessage, Church)
 
-IS_STILL_RECIPIENT = (
-    select_push_subscriptions()
-    .where(
-        Subscription.device_id == PushDelivery.device_id,
-        Subscription.list_id == any_(PushMessage.list_ids),
-    )
-    .correlate(PushDelivery, PushMessage)
-    .exists()
-)
-
-
-def build_pending_filter() -> ColumnElement[bool]:
-    """Match the unacknowledged, unexpired deliveries whose device is still a recipient."""
-    is_unexpired = PushMessage.expires_at > get_now()
-    return PushDelivery.acknowledged_at.is_(None) & is_unexpired & IS_STILL_RECIPIENT
-
 
 async def get_push(connection: AsyncConnection, message_id: UUID) -> Push:
     rows = await connection.execute(SELECT_PUSHES.where(PushMessage.id == message_id))
@@ -42,27 +26,34 @@ async def get_push(connection: AsyncConnection, message_id: UUID) -> Push:
 
 
 async def list_pending_pushes(connection: AsyncConnection, device_id: UUID) -> list[Push]:
-    """Return the oldest pending pushes. Acknowledging them brings the next ones into range."""
+    """Return the oldest unacknowledged, unexpired pushes that the device may still receive."""
+    is_still_recipient = (
+        select_push_subscriptions()
+        .where(Subscription.device_id == device_id)
+        .where(Subscription.list_id == any_(PushMessage.list_ids))
+        .correlate(PushMessage)
+        .exists()
+    )
     rows = await connection.execute(
         SELECT_PUSHES.join(PushDelivery, PushDelivery.message_id == PushMessage.id)
-        .where(PushDelivery.device_id == device_id, build_pending_filter())
+        .where(PushDelivery.device_id == device_id, PushDelivery.acknowledged_at.is_(None))
+        .where(PushMessage.expires_at > get_now(), is_still_recipient)
         .order_by(PushMessage.created_at)
         .limit(MAX_PUSHES_PER_REQUEST)
     )
     return [Push.model_validate(row) for row in rows]
 
 
-async def list_pending_devices(
+async def list_unacknowledged_devices(
     connection: AsyncConnection, message_id: UUID, device_ids: Collection[UUID]
-) -> Sequence[UUID]:
-    """Return those of `device_ids` for which the message is pending."""
-    pending_ids = await connection.scalars(
-        select(PushDelivery.device_id)
-        .join(PushMessage, PushMessage.id == PushDelivery.message_id)
-        .where(PushMessage.id == message_id, build_pending_filter())
-        .where(PushDelivery.device_id == any_(literal(list(device_ids), ARRAY(Uuid))))
-    )
-    return pending_ids.all()
+) -> list[UUID]:
+    """Return those of `device_ids` that have an unacknowledged delivery of the message."""
+    # INTERSECT is linear under every plan. `= ANY` is quadratic under a prepared statement's.
+    matches = intersect(
+        select(PushDelivery.device_id).filter_by(message_id=message_id, acknowledged_at=None),
+        select(func.unnest(literal(list(device_ids), ARRAY(Uuid)))),
+    ).subquery()
+    return await connection.scalar(select(func.array_agg(matches.c.device_id))) or []
 
 
 async def acknowledge_pushes(
