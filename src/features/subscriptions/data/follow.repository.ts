@@ -1,12 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queryOptions } from '@tanstack/react-query';
 
-import { saveDevice, saveSubscriptions } from '@/api/generated/sdk.gen';
+import {
+  deleteDevice,
+  joinList,
+  saveDevice,
+  saveSubscriptions,
+  unfollowChurch,
+} from '@/api/generated/sdk.gen';
 import type { ChurchFollow, SubscriptionsInput } from '@/api/generated/types.gen';
 import { LOCAL_QUERY_OPTIONS, queryClient } from '@/api/queryClient';
-import { invalidateSync } from '@/features/sync/data/sync.repository';
+import { invalidateChurch } from '@/features/churches/data/church.repository';
+import { deleteChurchCache, invalidateSync } from '@/features/sync/data/sync.repository';
 import type { Services } from '@/services/types';
-import { getDeviceId } from '@/store/deviceId';
+import { createDeviceId, getDeviceId } from '@/store/deviceId';
 import { usePreferencesStore } from '@/store/preferences';
 import { runSerially } from '@/utils/serialQueue';
 
@@ -33,9 +40,13 @@ async function storeFollows(follows: ChurchFollow[]): Promise<void> {
   await AsyncStorage.setItem(FOLLOWS_KEY, JSON.stringify(follows));
 }
 
-async function storeFollow(follow: ChurchFollow): Promise<void> {
+async function listOtherFollows(churchId: string): Promise<ChurchFollow[]> {
   const follows = await queryClient.ensureQueryData(followsQuery);
-  const otherFollows = follows.filter(({ church }) => church.id !== follow.church.id);
+  return follows.filter(({ church }) => church.id !== churchId);
+}
+
+async function storeFollow(follow: ChurchFollow): Promise<void> {
+  const otherFollows = await listOtherFollows(follow.church.id);
   await storeFollows(
     [...otherFollows, follow].sort((left, right) => (left.followedAt < right.followedAt ? -1 : 1)),
   );
@@ -73,10 +84,53 @@ export function invalidateRegistration(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: REGISTRATION_QUERY_KEY });
 }
 
-export function saveListChoices(services: Services, choices: SubscriptionsInput): Promise<void> {
+/** Call it after a refused save: staff can have changed a list since it was loaded. */
+export function reloadChurchLists(churchId: string): void {
+  void invalidateChurch(churchId);
+  void invalidateRegistration();
+}
+
+/** The registration at launch can have failed, and the server refuses an unknown device. */
+function enqueueDeviceRequest(services: Services, request: () => Promise<void>): Promise<void> {
   return enqueueRequest(async () => {
-    // The registration at launch can have failed, and the server refuses an unknown device.
     if (!queryClient.getQueryData(REGISTRATION_QUERY_KEY)) await putDevice(services);
+    await request();
+  });
+}
+
+export function saveListChoices(services: Services, choices: SubscriptionsInput): Promise<void> {
+  return enqueueDeviceRequest(services, async () => {
     await storeFollow((await saveSubscriptions({ body: choices })).data);
   });
+}
+
+export function joinPrivateList(services: Services, listId: string, code: string): Promise<void> {
+  return enqueueDeviceRequest(services, async () => {
+    const { data: follow } = await joinList({ path: { listId }, body: { code } });
+    await storeFollow(follow);
+    // The server sends a private list's description only to its members.
+    void invalidateChurch(follow.church.id);
+  });
+}
+
+export async function removeFollow(services: Services, churchId: string): Promise<void> {
+  await enqueueDeviceRequest(services, async () => {
+    await unfollowChurch({ path: { churchId } });
+    await storeFollows(await listOtherFollows(churchId));
+  });
+  await deleteChurchCache(churchId);
+}
+
+/** Deletes the device on the server, and its follows and caches here, then takes a new ID. */
+export async function resetDevice({ secureStorage }: Services): Promise<void> {
+  // The ID changes inside the queue, so that no waiting registration restores the deleted device.
+  const follows = await enqueueRequest(async () => {
+    const storedFollows = await queryClient.ensureQueryData(followsQuery);
+    await deleteDevice({ path: { deviceId: getDeviceId() } });
+    await createDeviceId(secureStorage);
+    await storeFollows([]);
+    return storedFollows;
+  });
+  void queryClient.resetQueries({ queryKey: REGISTRATION_QUERY_KEY });
+  await Promise.all(follows.map(({ church }) => deleteChurchCache(church.id)));
 }

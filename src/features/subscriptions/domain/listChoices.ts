@@ -10,6 +10,11 @@ export function getListChoice(list: ReaderList, follow: ChurchFollow | undefined
   };
 }
 
+/** False for a private list that the device has not joined. */
+export function canChooseList(list: ReaderList, follow: ChurchFollow | undefined): boolean {
+  return list.visibility === 'public' || getListChoice(list, follow).subscribed;
+}
+
 /** The lists whose content the cache holds: the subscribed ones, or else the public ones. */
 export function selectVisibleLists(
   lists: ReaderList[],

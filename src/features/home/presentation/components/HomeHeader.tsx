@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import Church from 'lucide-react-native/icons/church';
-import Settings from 'lucide-react-native/icons/settings';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { HeaderBar } from '@/components/ui/Headers';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { HStack, VStack } from '@/components/ui/Stack';
+import { SettingsButton } from '@/features/settings/presentation/components/SettingsButton';
 import { useNow } from '@/hooks/useNow';
 import { routes } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
@@ -46,11 +46,7 @@ export function HomeHeader({ churchName, isCollapsed }: HomeHeaderProps) {
             onPress={() => router.dismissTo(routes.myChurches)}
           />
         )}
-        <RoundButton
-          label="Settings"
-          icon={Settings}
-          onPress={() => router.push(routes.settings)}
-        />
+        <SettingsButton />
       </HStack>
     </HeaderBar>
   );

@@ -9,11 +9,13 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { VStack } from '@/components/ui/Stack';
 import { useContentStyle } from '@/components/ui/useContentStyle';
 import { ChurchBanner } from '@/features/churches/presentation/components/ChurchBanner';
+import { UnclaimedChurchNotice } from '@/features/churches/presentation/components/UnclaimedChurchNotice';
 import { SyncStatus } from '@/features/sync/presentation/components/SyncStatus';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/metrics';
 
+import { FollowButton } from './FollowButton';
 import { HomeHeader } from './HomeHeader';
 import { useChurchHome } from '../hooks/useChurchHome';
 
@@ -46,6 +48,8 @@ export function HomeTabList<Item>(props: HomeTabListProps<Item>) {
         {church && <ChurchBanner church={church} />}
       </View>
       <SyncStatus cache={cache} sync={sync} />
+      {cache && <UnclaimedChurchNotice church={cache.church} />}
+      {cache && !follow && <FollowButton churchId={cache.church.id} />}
       {cache && children}
       {cache === null && <QueryFallback query={sync} skeleton={<Skeleton lineCount={3} />} />}
     </VStack>

@@ -6,10 +6,13 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import Phone from 'lucide-react-native/icons/phone';
 
 import { FloatingTabBar } from '@/components/ui/FloatingTabBar';
+import { isChurchUnavailableError } from '@/features/churches/data/church.repository';
+import { FixedChurchGuard } from '@/features/churches/presentation/components/FixedChurchGuard';
 import { StaffActionButton } from '@/features/staff/presentation/components/StaffActionButton';
 import { useFollow } from '@/features/subscriptions/presentation/hooks/useFollows';
 import { useSyncedChurch } from '@/features/sync/presentation/hooks/useSyncedChurch';
 
+import { UnavailableChurchHome } from '../components/UnavailableChurchHome';
 import { ChurchHomeContext } from '../hooks/useChurchHome';
 
 const TABS = [
@@ -21,11 +24,24 @@ const TABS = [
 
 export function ChurchHomeLayout() {
   const { churchId } = useLocalSearchParams<{ churchId: string }>();
-  const syncedChurch = useSyncedChurch(churchId);
-  const follow = useFollow(churchId);
-
   return (
-    <ChurchHomeContext value={{ churchId, follow, ...syncedChurch }}>
+    <FixedChurchGuard churchId={churchId}>
+      <ChurchTabs churchId={churchId} />
+    </FixedChurchGuard>
+  );
+}
+
+function ChurchTabs({ churchId }: { churchId: string }) {
+  const { cache, sync } = useSyncedChurch(churchId);
+  const follow = useFollow(churchId);
+  // The stored follow remembers a hidden church across an offline restart.
+  const isKnownToBeHidden = !cache && follow?.church.status === 'hidden';
+
+  if (isKnownToBeHidden || isChurchUnavailableError(sync.error)) {
+    return <UnavailableChurchHome followedChurch={follow?.church} />;
+  }
+  return (
+    <ChurchHomeContext value={{ churchId, follow, cache, sync }}>
       <Tabs
         screenOptions={{ headerShown: false }}
         tabBar={({ state, navigation }) => (

@@ -1,94 +1,109 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
-import Newspaper from 'lucide-react-native/icons/newspaper';
-import { type ReactNode, useState } from 'react';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
 
 import { describeError } from '@/api/errorMessages';
-import type { ChurchDetail, ListChoice } from '@/api/generated/types.gen';
+import type { ChurchDetail } from '@/api/generated/types.gen';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { VStack } from '@/components/ui/Stack';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useNotificationPermission } from '@/features/notifications/presentation/hooks/useNotificationPermission';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { routes } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
+import { askConfirmation } from '@/store/dialog';
 
-import { saveListChoices } from '../../data/follow.repository';
-import { getListChoice } from '../../domain/listChoices';
+import { ListChoiceCard } from './ListChoiceCard';
+import { LockedListsGroup } from './LockedListsGroup';
+import { joinPrivateList, reloadChurchLists, saveListChoices } from '../../data/follow.repository';
+import { FOLLOW_ERROR_MESSAGES } from '../../domain/followErrors';
+import { canChooseList } from '../../domain/listChoices';
 import { useFollow } from '../hooks/useFollows';
+import { useListChoices } from '../hooks/useListChoices';
 
-export function ListChoicesForm({ church, header }: { church: ChurchDetail; header: ReactNode }) {
+interface ListChoicesFormProps {
+  church: ChurchDetail;
+  header: ReactNode;
+  onSaved: () => void;
+}
+
+function askToDiscardChoices(): Promise<boolean> {
+  return askConfirmation({
+    title: 'Leave without saving?',
+    message: 'The changes to your lists have not been saved.',
+    confirmLabel: 'Discard changes',
+    cancelLabel: 'Keep choosing',
+    isDestructive: true,
+  });
+}
+
+export function ListChoicesForm({ church, header, onSaved }: ListChoicesFormProps) {
   const services = useServices();
   const isOnline = useIsOnline();
   const follow = useFollow(church.id);
-  const { askWithReason } = useNotificationPermission();
-  const [edits, setEdits] = useState<Record<string, ListChoice>>({});
-  const rows = church.lists
-    .filter((list) => list.visibility === 'public')
-    .map((list) => ({ list, choice: edits[list.id] ?? getListChoice(list, follow) }));
-  const editChoice = (choice: ListChoice) => setEdits({ ...edits, [choice.listId]: choice });
+  const { permission, askWithReason } = useNotificationPermission();
+  const { rows, input, hasChanges, editChoices } = useListChoices(church, follow);
+  const allowExit = useDiscardGuard(hasChanges, askToDiscardChoices);
+  const canNotify = permission !== 'denied' && input.notifyEnabled;
 
   const save = useMutation({
-    mutationFn: () =>
-      saveListChoices(services, {
-        churchId: church.id,
-        notifyEnabled: follow?.notifyEnabled ?? true,
-        lists: rows.map(({ choice }) => choice),
-      }),
+    mutationFn: () => saveListChoices(services, input),
     onSuccess: async () => {
+      services.haptics.playSuccess();
       await askWithReason(church.name);
-      if (router.canDismiss()) router.dismissAll();
-      router.replace(routes.churchHome(church.id));
+      allowExit();
+      onSaved();
     },
+    onError: () => reloadChurchLists(church.id),
   });
 
+  async function joinList(listId: string, code: string): Promise<void> {
+    if (follow) return joinPrivateList(services, listId, code);
+
+    // The join creates a follow with only that list. The switches keep their values meanwhile,
+    // and are saved at once, so that a reader who leaves now still has the public lists.
+    editChoices(input.lists);
+    await joinPrivateList(services, listId, code);
+    await saveListChoices(services, input);
+  }
+
+  const footer = (
+    <>
+      {save.error && (
+        <Notice tone="danger" message={describeError(save.error, FOLLOW_ERROR_MESSAGES)} />
+      )}
+      <Button label="Save" isBusy={save.isPending} isDisabled={!isOnline} onPress={save.mutate} />
+    </>
+  );
+
   return (
-    <ScrollScreen
-      header={header}
-      footer={
-        <>
-          {save.error && <Notice tone="danger" message={describeError(save.error)} />}
-          <Button
-            label="Save"
-            isBusy={save.isPending}
-            isDisabled={!isOnline}
-            onPress={save.mutate}
-          />
-        </>
-      }
-    >
+    <ScrollScreen header={header} footer={footer}>
       <OfflineBanner detail="Saving needs a connection." />
       <AppText>{`Choose what you hear about from ${church.name}. You can change this at any time.`}</AppText>
+      {!canNotify && (
+        <Notice icon={BellOff} message="Notifications are off. You can turn them on in Settings." />
+      )}
       <VStack gap="md">
         {rows.map(({ list, choice }) => (
-          <RowGroup key={list.id}>
-            <SwitchRow
-              icon={Newspaper}
-              title={list.name}
-              subtitle={list.description}
-              spokenLabel={list.name}
-              value={choice.subscribed}
-              onChange={(subscribed) => editChoice({ ...choice, subscribed })}
-            />
-            {choice.subscribed && (
-              <SwitchRow
-                icon={Bell}
-                tone="neutral"
-                title="Notify me"
-                spokenLabel={`Notifications for ${list.name}`}
-                value={choice.pushEnabled}
-                onChange={(pushEnabled) => editChoice({ ...choice, pushEnabled })}
-              />
-            )}
-          </RowGroup>
+          <ListChoiceCard
+            key={list.id}
+            list={list}
+            choice={choice}
+            canNotify={canNotify}
+            onChange={(newChoice) => editChoices([newChoice])}
+          />
         ))}
+        {!input.lists.some(({ subscribed }) => subscribed) && (
+          <Notice message="With no list on, you’ll see the church’s public posts, but you won’t get any notifications." />
+        )}
       </VStack>
+      <LockedListsGroup
+        lists={church.lists.filter((list) => !canChooseList(list, follow))}
+        onJoin={joinList}
+      />
     </ScrollScreen>
   );
 }

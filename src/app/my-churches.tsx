@@ -1,0 +1,1 @@
+export { MyChurchesScreen as default } from '@/features/subscriptions/presentation/screens/MyChurchesScreen';

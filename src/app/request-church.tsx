@@ -1,0 +1,1 @@
+export { RequestChurchScreen as default } from '@/features/church-requests/presentation/screens/RequestChurchScreen';

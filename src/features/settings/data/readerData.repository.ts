@@ -1,0 +1,11 @@
+import { resetDevice } from '@/features/subscriptions/data/follow.repository';
+import type { Services } from '@/services/types';
+import { usePreferencesStore } from '@/store/preferences';
+import { useReadMarksStore } from '@/store/readMarks';
+
+/** Nothing on the phone is deleted unless the server has deleted its own copy first. */
+export async function deleteReaderData(services: Services): Promise<void> {
+  await resetDevice(services);
+  useReadMarksStore.setState(useReadMarksStore.getInitialState(), true);
+  usePreferencesStore.setState(usePreferencesStore.getInitialState(), true);
+}
