@@ -41,6 +41,7 @@ let consoleError: jest.SpyInstance;
 beforeEach(async () => {
   queryClient.clear();
   resetSerialQueues();
+  onlineManager.setEventListener(() => undefined);
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
   consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -47,7 +47,13 @@ export const previewServices: Services = {
   connectivity,
   haptics: { playSelection: () => {}, playSuccess: () => {} },
   externalApps: {
-    openUrl: async (url) => recordDeviceCall('openUrl', url),
+    async openUrl(url) {
+      const [scheme = ''] = url.split(':');
+      if (getPreviewOptions().missingFeatures?.includes(scheme)) {
+        throw new Error(`No app handles scheme=${scheme}`);
+      }
+      recordDeviceCall('openUrl', url);
+    },
     openSystemSettings: async () => recordDeviceCall('openSystemSettings'),
     shareText: async (text) => recordDeviceCall('shareText', text),
   },
