@@ -1,5 +1,9 @@
-import type { CalendarServices } from '@/services/calendar';
+import type { AddEntryResult, CalendarEntry, CalendarServices } from '@/services/calendar';
 
 export function createFakeCalendarServices() {
-  return {} satisfies CalendarServices;
+  return {
+    deviceCalendar: {
+      addEntry: jest.fn(async (_entry: CalendarEntry): Promise<AddEntryResult> => 'added'),
+    },
+  } satisfies CalendarServices;
 }

@@ -1,3 +1,13 @@
 import type { CalendarServices } from '@/services/calendar';
 
-export const previewCalendarServices: CalendarServices = {};
+import { getPreviewOptions, recordDeviceCall } from '../controls';
+
+export const previewCalendarServices: CalendarServices = {
+  deviceCalendar: {
+    async addEntry(entry) {
+      if (getPreviewOptions().deniedPermissions?.includes('calendar')) return 'permissionDenied';
+      recordDeviceCall('addCalendarEntry', entry);
+      return 'added';
+    },
+  },
+};

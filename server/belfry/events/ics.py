@@ -108,7 +108,9 @@ def serialize_calendar(church_name: str, time_zone: str, rows: Sequence[EventRow
     calendar.add("prodid", "-//Belfry//Church calendar//EN")
     for name in ("name", "x-wr-calname"):
         calendar.add(name, icalendar.vText(remove_control_characters(church_name)))
-    calendar.refresh_interval = REFRESH_INTERVAL
+    calendar.add(
+        "refresh-interval", icalendar.vDuration(REFRESH_INTERVAL), parameters={"VALUE": "DURATION"}
+    )
     calendar.add_component(build_time_zone_component(time_zone))
     for row in rows:
         for component in list_components(row, build_schedule(row, time_zone)):

@@ -28,6 +28,7 @@ def test_empty_feed_is_a_valid_calendar(calendar):
     feed = Calendar.from_ical(response.content)
     assert response.headers["content-type"] == "text/calendar; charset=utf-8"
     assert (feed["version"], feed["x-wr-calname"]) == ("2.0", "St Anne’s")
+    assert "REFRESH-INTERVAL;VALUE=DURATION:PT6H" in response.text
     assert [component.name for component in feed.subcomponents] == ["VTIMEZONE"]
 
 

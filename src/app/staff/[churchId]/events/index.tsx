@@ -1,0 +1,1 @@
+export { StaffEventsScreen as default } from '@/features/staff-events/presentation/screens/StaffEventsScreen';
