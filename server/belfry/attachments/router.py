@@ -7,11 +7,19 @@ from belfry.attachments import service
 from belfry.attachments.inspection import PREVIEW_MIME_TYPE
 from belfry.attachments.models import Attachment
 from belfry.attachments.responses import build_file_response, describe_file_responses
-from belfry.attachments.schemas import PostAttachment
+from belfry.attachments.schemas import AttachmentVisibility, PostAttachment, VisibilityQuery
 from belfry.attachments.upload_route import StaffUploadRoute
 from belfry.auth.dependencies import CurrentStaffUser, Editor, OptionalBearerToken
 from belfry.core.errors import NotFoundError
-from belfry.web.dependencies import AppServices, OptionalDeviceId, ReadConnection, Transaction
+from belfry.subscriptions.access import get_reader_access
+from belfry.web.dependencies import (
+    AppServices,
+    ChurchId,
+    DeviceId,
+    OptionalDeviceId,
+    ReadConnection,
+    Transaction,
+)
 
 router = APIRouter(tags=["attachments"])
 upload_router = APIRouter(route_class=StaffUploadRoute)
@@ -90,6 +98,16 @@ async def download_attachment_preview(
     return await build_file_response(
         request, services.file_storage, attachment.preview_storage_key, PREVIEW_MIME_TYPE
     )
+
+
+@router.post("/churches/{churchId}/attachment-visibility")
+async def check_attachment_visibility(
+    church_id: ChurchId, query: VisibilityQuery, device_id: DeviceId, connection: ReadConnection
+) -> AttachmentVisibility:
+    """Tell a device which of its downloaded files it may no longer see."""
+    access = await get_reader_access(connection, church_id, device_id)
+    hidden_ids = await service.list_hidden_attachment_ids(connection, access, query.attachment_ids)
+    return AttachmentVisibility(hidden_ids=hidden_ids)
 
 
 @router.delete("/staff/churches/{churchId}/attachments/{attachmentId}", status_code=204)

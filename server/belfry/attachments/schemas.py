@@ -1,6 +1,8 @@
 from uuid import UUID
 
-from belfry.core.schemas import ApiModel
+from pydantic import Field
+
+from belfry.core.schemas import ApiModel, RequestModel
 
 
 class PostAttachment(ApiModel):
@@ -11,3 +13,11 @@ class PostAttachment(ApiModel):
     page_count: int | None
     width: int | None
     height: int | None
+
+
+class VisibilityQuery(RequestModel):
+    attachment_ids: list[UUID] = Field(max_length=1000)
+
+
+class AttachmentVisibility(ApiModel):
+    hidden_ids: list[UUID]

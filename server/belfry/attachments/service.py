@@ -13,10 +13,11 @@ from belfry.attachments.models import Attachment
 from belfry.auth.service import authenticate_token
 from belfry.churches.revisions import increment_revision
 from belfry.core.errors import ConflictError, GoneError, NotFoundError, UnauthorizedError
-from belfry.feed.service import get_visible_post
+from belfry.feed.service import IS_VISIBLE, build_parameters, get_visible_post
 from belfry.posts.models import Post, PostStatus
 from belfry.posts.service import lock_editable_post
 from belfry.staff.models import StaffMembership
+from belfry.subscriptions.access import ReaderAccess
 
 MAX_ATTACHMENTS_PER_POST = 5
 
@@ -119,3 +120,14 @@ async def get_visible_attachment(
                 await get_editable_church_id(session, staff_session.staff_user_id, row.post_id)
                 return attachment
     raise NotFoundError(f"No attachment with attachment_id={attachment_id}")
+
+
+async def list_hidden_attachment_ids(
+    connection: AsyncConnection, access: ReaderAccess, attachment_ids: list[UUID]
+) -> list[UUID]:
+    """Return those of `attachment_ids` that are unknown, deleted or hidden from the reader."""
+    statement = (
+        select(Attachment.id).join(Post).where(Attachment.id.in_(attachment_ids), IS_VISIBLE)
+    )
+    visible_ids = set(await connection.scalars(statement, build_parameters(access)))
+    return [attachment_id for attachment_id in attachment_ids if attachment_id not in visible_ids]

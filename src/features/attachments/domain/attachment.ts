@@ -20,3 +20,7 @@ export function describeAttachment(attachment: PostAttachment): string {
     ' · ',
   );
 }
+
+export function getAspectRatio({ width, height }: PostAttachment): number {
+  return width && height ? width / height : 1;
+}

@@ -1,0 +1,3 @@
+interface Window {
+  ReactNativeWebView: { postMessage(data: string): void };
+}
