@@ -4,7 +4,7 @@ import { formatFileSize, MEGABYTE } from '@/utils/fileSize';
 import type { ErrorMessages } from './errorMessages';
 import { client } from './generated/client.gen';
 
-const MAX_UPLOAD_BYTES = 20 * MEGABYTE;
+export const MAX_UPLOAD_BYTES = 20 * MEGABYTE;
 // Long enough for the largest file at 200 kbit/s.
 const UPLOAD_TIMEOUT_MS = 15 * 60_000;
 const SIZE_LIMIT_MESSAGE = `The limit is ${formatFileSize(MAX_UPLOAD_BYTES)}.`;
@@ -45,11 +45,12 @@ export async function uploadFile<Result>(request: UploadRequest): Promise<Result
   // The DOM types of FormData do not know React Native's `{ uri, name, type }` part.
   body.append('file', file as unknown as Blob);
 
-  const response = await client.instance.request<Result>({
+  const response = await client.request<{ 200: Result }, unknown, true>({
     method,
     url: path,
-    data: body,
-    // Replaces the client's JSON default, under which axios would serialize `body`.
+    body,
+    bodySerializer: null,
+    throwOnError: true,
     headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
     signal,

@@ -19,7 +19,10 @@ const test = baseTest.extend<{ postPage: Page }>({
     const buffer = buildPdf(3, 3 * MEGABYTE);
     const response = await request.post(`${API_URL}/attachments`, {
       headers: { Authorization: `Bearer ${(await backend.signIn(church)).token}` },
-      multipart: { postId: post.id, file: { name: 'Notices.pdf', mimeType: 'application/pdf', buffer } },
+      multipart: {
+        postId: post.id,
+        file: { name: 'Notices.pdf', mimeType: 'application/pdf', buffer },
+      },
     });
     await expect(response).toBeOK();
     const deviceId = await backend.createFollower(church, ['General']);
