@@ -1,0 +1,1 @@
+export { EditorsScreen as default } from '@/features/editors/presentation/screens/EditorsScreen';

@@ -1,0 +1,1 @@
+export { StaffEntryScreen as default } from '@/features/staff/presentation/screens/StaffEntryScreen';

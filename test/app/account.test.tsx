@@ -1,0 +1,137 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+
+import { queryClient, STAFF_QUERY_KEY } from '@/api/queryClient';
+import { routes } from '@/navigation/routes';
+import { buildStaffSession, CHURCH_ID } from '@test/factories/churches';
+import { buildAccountSession, DASHBOARD_HANDLERS } from '@test/factories/staff';
+import { fillField, pressButton } from '@test/interactions';
+import { renderApp } from '@test/renderApp';
+import { NETWORK_FAILURE, StubError, type StubHandlers } from '@test/stubApi';
+
+async function renderAccount(handlers: StubHandlers, staffSession = buildStaffSession()) {
+  const app = await renderApp(routes.dashboard(CHURCH_ID), {
+    staffSession,
+    handlers: { ...DASHBOARD_HANDLERS, ...handlers },
+  });
+  await screen.findByText('41 subscribers');
+  await pressButton('Your account');
+  return app;
+}
+
+function listStaffQueryData(): unknown[] {
+  return queryClient
+    .getQueriesData({ queryKey: [STAFF_QUERY_KEY] })
+    .flatMap(([, data]) => data ?? []);
+}
+
+test('signs out, and removes staff data, when the server is unreachable', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+  const { api, services } = await renderAccount({
+    'DELETE /auth/sessions/current': () => NETWORK_FAILURE,
+  });
+
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+  expect(router.canGoBack()).toBe(false);
+  expect(await services.secureStorage.getItem('staffToken')).toBeNull();
+  expect(listStaffQueryData()).toEqual([]);
+  expect(clearDiskCache).toHaveBeenCalled();
+  expect(api.getRequests('DELETE /auth/sessions/current')[0]?.headers.Authorization).toBe(
+    'Bearer session-token',
+  );
+});
+
+test('returns to sign-in when the session expires, and keeps other stored data', async () => {
+  await AsyncStorage.setItem('draft', 'Harvest supper');
+
+  await renderApp(routes.dashboard(CHURCH_ID), {
+    staffSession: buildStaffSession(),
+    handlers: {
+      ...DASHBOARD_HANDLERS,
+      'GET /staff/account': () => new StubError(401, 'unauthorized'),
+    },
+  });
+
+  expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
+  expect(listStaffQueryData()).toEqual([]);
+  expect(await AsyncStorage.getItem('draft')).toBe('Harvest supper');
+});
+
+test('shows a wrong current password beside its field', async () => {
+  await renderAccount({
+    'PUT /staff/account/password': () =>
+      new StubError(422, 'invalid_input', { fields: { currentPassword: 'wrong_password' } }),
+  });
+
+  await pressButton('Change password');
+  await fillField('Current password', 'wrong');
+  await fillField('New password', 'three plain words');
+  await pressButton('Save password');
+
+  expect(await screen.findByText('That isn’t your current password.')).toBeOnTheScreen();
+});
+
+test('sets a first password without asking for a current one', async () => {
+  const { api } = await renderAccount(
+    { 'PUT /staff/account/password': () => undefined },
+    buildAccountSession({ hasPassword: false }),
+  );
+
+  await pressButton(/^Set a password/);
+  await fillField('New password', 'three plain words');
+  await pressButton('Save password');
+
+  expect(await screen.findByText('Password saved')).toBeOnTheScreen();
+  expect(api.getRequests('PUT /staff/account/password')[0]?.body).toEqual({
+    currentPassword: null,
+    newPassword: 'three plain words',
+  });
+});
+
+test('resets a forgotten password while signed in, and returns to the dashboard', async () => {
+  const { getPathname } = await renderAccount({
+    'POST /auth/magic-links': () => undefined,
+    'POST /auth/magic-links/redeem': () => ({ ...buildStaffSession(), token: 'fresh-token' }),
+    'PUT /staff/account/password': () => undefined,
+  });
+
+  await pressButton('Change password');
+  await pressButton('Forgot your password?');
+  await fillField('Code from the email', 'ABCD2345');
+  await pressButton('Continue');
+  await fillField('New password', 'three plain words');
+  await pressButton('Save password');
+
+  await waitFor(() => expect(getPathname()).toBe(routes.dashboard(CHURCH_ID)));
+  expect(router.canGoBack()).toBe(false);
+});
+
+test('changes the display name', async () => {
+  const { staffUser } = buildAccountSession({ displayName: 'Mary Jones' });
+  const { api } = await renderAccount({ 'PUT /staff/account': () => staffUser });
+
+  await pressButton('Change name');
+  await fillField('Your name', 'Mary Jones');
+  api.handlers['GET /staff/account'] = () => staffUser;
+  await pressButton('Save');
+
+  expect(await screen.findByText('Mary Jones')).toBeOnTheScreen();
+});
+
+test.each([
+  [undefined, 'Welcome back'],
+  [new StubError(409, 'last_owner'), /You are the only owner/],
+])('deletes the account unless the server refuses: %#', async (response, expectedText) => {
+  await renderAccount({ 'DELETE /staff/account': () => response });
+
+  await pressButton('Delete my account');
+  await pressButton('Delete account');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
