@@ -7,7 +7,7 @@ import { queryClient, STAFF_QUERY_KEY } from '@/api/queryClient';
 import { routes } from '@/navigation/routes';
 import { buildStaffSession, CHURCH_ID } from '@test/factories/churches';
 import { buildAccountSession, DASHBOARD_HANDLERS } from '@test/factories/staff';
-import { fillField, pressButton } from '@test/interactions';
+import { pressButton, typeInto } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { NETWORK_FAILURE, StubError, type StubHandlers } from '@test/stubApi';
 
@@ -70,8 +70,8 @@ test('shows a wrong current password beside its field', async () => {
   });
 
   await pressButton('Change password');
-  await fillField('Current password', 'wrong');
-  await fillField('New password', 'three plain words');
+  await typeInto('Current password', 'wrong');
+  await typeInto('New password', 'three plain words');
   await pressButton('Save password');
 
   expect(await screen.findByText('That isn’t your current password.')).toBeOnTheScreen();
@@ -84,7 +84,7 @@ test('sets a first password without asking for a current one', async () => {
   );
 
   await pressButton(/^Set a password/);
-  await fillField('New password', 'three plain words');
+  await typeInto('New password', 'three plain words');
   await pressButton('Save password');
 
   expect(await screen.findByText('Password saved')).toBeOnTheScreen();
@@ -103,9 +103,9 @@ test('resets a forgotten password while signed in, and returns to the dashboard'
 
   await pressButton('Change password');
   await pressButton('Forgot your password?');
-  await fillField('Code from the email', 'ABCD2345');
+  await typeInto('Code from the email', 'ABCD2345');
   await pressButton('Continue');
-  await fillField('New password', 'three plain words');
+  await typeInto('New password', 'three plain words');
   await pressButton('Save password');
 
   await waitFor(() => expect(getPathname()).toBe(routes.dashboard(CHURCH_ID)));
@@ -117,7 +117,7 @@ test('changes the display name', async () => {
   const { api } = await renderAccount({ 'PUT /staff/account': () => staffUser });
 
   await pressButton('Change name');
-  await fillField('Your name', 'Mary Jones');
+  await typeInto('Your name', 'Mary Jones');
   api.handlers['GET /staff/account'] = () => staffUser;
   await pressButton('Save');
 

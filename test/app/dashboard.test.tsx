@@ -27,7 +27,7 @@ test('shows the counts of posts, events and subscribers', async () => {
 
   expect(await screen.findByText('41 subscribers')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Published: 12' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Events: 5' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Events to come: 5' })).toBeOnTheScreen();
 });
 
 test('keeps the tools when the counts fail to load', async () => {
@@ -43,16 +43,19 @@ test.each([
   ['owner', null, ['Editors', 'Your own app']],
   ['owner', CHURCH_ID, ['Editors']],
   ['editor', null, []],
-] as const)('shows an %s with fixedChurchId=%s the tools %j', async (role, fixedChurchId, tools) => {
-  await renderStaff(routes.staff, {
-    staffSession: buildStaffSession(role),
-    config: { fixedChurchId },
-  });
+] as const)(
+  'shows an %s with fixedChurchId=%s the tools %j',
+  async (role, fixedChurchId, tools) => {
+    await renderStaff(routes.staff, {
+      staffSession: buildStaffSession(role),
+      config: { fixedChurchId },
+    });
 
-  await screen.findByText('41 subscribers');
+    await screen.findByText('41 subscribers');
 
-  expect(['Editors', 'Your own app'].filter((title) => screen.queryByText(title))).toEqual(tools);
-});
+    expect(['Editors', 'Your own app'].filter((title) => screen.queryByText(title))).toEqual(tools);
+  },
+);
 
 test('switches church, and opens that church next time', async () => {
   const { getPathname } = await renderStaff(routes.staff, { staffSession: TWO_CHURCH_SESSION });

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { routes } from '@/navigation/routes';
 import { buildStaffSession, CHURCH_ID } from '@test/factories/churches';
 import { buildStaffMember } from '@test/factories/staff';
-import { fillField, pressButton } from '@test/interactions';
+import { pressButton, typeInto } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { StubError, type StubHandlers } from '@test/stubApi';
 
@@ -27,7 +27,7 @@ test('lists an editor after the invitation', async () => {
   const { api } = await renderEditors({ 'POST /staff/churches/*/editors': () => EDITOR });
 
   await pressButton('Invite an editor');
-  await fillField('Their email', 'new@example.org');
+  await typeInto('Their email', 'new@example.org');
   const invited = { ...EDITOR, email: 'new@example.org', hasSignedIn: false };
   api.handlers[LIST_ROUTE] = () => ({ items: [OWNER, invited] });
   await pressButton('Send invitation');
@@ -42,7 +42,7 @@ test('says that an address is already on the staff', async () => {
   });
 
   await pressButton('Invite an editor');
-  await fillField('Their email', EDITOR.email);
+  await typeInto('Their email', EDITOR.email);
   await pressButton('Send invitation');
 
   expect(await screen.findByText('This person is already on your staff.')).toBeOnTheScreen();

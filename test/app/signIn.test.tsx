@@ -5,7 +5,7 @@ import { routes } from '@/navigation/routes';
 import { buildStaffSession, CHURCH_ID } from '@test/factories/churches';
 import { DASHBOARD_HANDLERS } from '@test/factories/staff';
 import type { FakeServicesOptions } from '@test/fakes/services';
-import { fillField, pressButton } from '@test/interactions';
+import { pressButton, typeInto } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { StubError, type StubHandlers } from '@test/stubApi';
 
@@ -33,8 +33,8 @@ function findDashboard() {
 test('signs in with a password, and leaves no sign-in screen to go back to', async () => {
   const { services } = await renderSignIn(routes.staff);
 
-  await fillField('Email', EMAIL);
-  await fillField('Password', 'ring-the-bells');
+  await typeInto('Email', EMAIL);
+  await typeInto('Password', 'ring-the-bells');
   await pressButton('Sign in');
 
   expect(await findDashboard()).toBeOnTheScreen();
@@ -48,8 +48,8 @@ test.each([
 ])('explains a refused password and keeps the email: %#', async (error, expectedMessage) => {
   await renderSignIn(routes.signIn, { 'POST /auth/sessions': () => error });
 
-  await fillField('Email', EMAIL);
-  await fillField('Password', 'wrong');
+  await typeInto('Email', EMAIL);
+  await typeInto('Password', 'wrong');
   await pressButton('Sign in');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
@@ -68,9 +68,9 @@ test('asks for an email address before it sends a link', async () => {
 test('sends the church of a custom-named app, and signs in with the typed code', async () => {
   const { api } = await renderSignIn(routes.signIn, {}, { config: { fixedChurchId: CHURCH_ID } });
 
-  await fillField('Email', ` ${EMAIL} `);
+  await typeInto('Email', ` ${EMAIL} `);
   await pressButton('Email me a link');
-  await fillField('Code from the email', 'ABCD 2345');
+  await typeInto('Code from the email', 'ABCD 2345');
   await pressButton('Continue');
 
   expect(await findDashboard()).toBeOnTheScreen();
@@ -113,7 +113,7 @@ test('resets a forgotten password from the emailed link', async () => {
   const { api } = await renderSignIn(`${routes.signIn}?token=link-token&purpose=reset_password`);
 
   await pressButton('Finish signing in');
-  await fillField('New password', 'three plain words');
+  await typeInto('New password', 'three plain words');
   await pressButton('Save password');
 
   expect(await findDashboard()).toBeOnTheScreen();

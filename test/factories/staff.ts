@@ -19,7 +19,7 @@ export const DASHBOARD_HANDLERS: StubHandlers = {
     publishedPostCount: 12,
     scheduledPostCount: 2,
     draftPostCount: 1,
-    eventCount: 5,
+    upcomingEventCount: 5,
   }),
   'GET /staff/churches/*/lists': () => ({
     items: [buildStaffList({ subscriberCount: 41 })],

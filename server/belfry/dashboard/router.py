@@ -10,4 +10,4 @@ router = APIRouter(tags=["dashboard"])
 
 @router.get("/staff/churches/{churchId}/dashboard")
 async def get_dashboard(editor: Editor, session: Transaction) -> Dashboard:
-    return await service.get_dashboard(session, editor.church.id)
+    return await service.get_dashboard(session, editor.church)

@@ -6,4 +6,4 @@ class Dashboard(ApiModel):
     published_post_count: int
     scheduled_post_count: int
     draft_post_count: int
-    event_count: int
+    upcoming_event_count: int

@@ -18,8 +18,8 @@ def create_content(factory, church):
     for status, post_count in post_counts.items():
         for _ in range(post_count):
             factory.create_post(church_lists[0], status=status)
-    local_start = datetime.fromisoformat("2027-02-01T10:00")
-    for deleted_at in (None, get_now()):
+    for day, deleted_at in [("2027-02-01", None), ("2027-02-01", get_now()), ("2026-12-25", None)]:
+        local_start = datetime.fromisoformat(day)
         factory.save(
             Event(
                 church_id=church.id,
@@ -27,6 +27,7 @@ def create_content(factory, church):
                 title="Evensong",
                 local_start=local_start,
                 local_end=local_start,
+                last_date=local_start.date(),
                 deleted_at=deleted_at,
             )
         )
@@ -46,5 +47,5 @@ def test_dashboard_counts_only_its_own_church(client, clock, factory):
         "publishedPostCount": 4,
         "scheduledPostCount": 3,
         "draftPostCount": 2,
-        "eventCount": 1,
+        "upcomingEventCount": 1,
     }

@@ -7,7 +7,10 @@ export const LINK_PATTERN = /http\S+token=\w+/;
 
 export async function waitForEmailMatch(backend: Backend, recipient: string, pattern: RegExp) {
   const findMatch = async () =>
-    (await backend.listEmails(recipient)).map(({ text }) => text).join('\n').match(pattern)?.[0];
+    (await backend.listEmails(recipient))
+      .map(({ text }) => text)
+      .join('\n')
+      .match(pattern)?.[0];
   await expect.poll(findMatch).toBeDefined();
   return (await findMatch()) ?? '';
 }

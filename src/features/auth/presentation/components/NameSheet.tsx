@@ -12,7 +12,10 @@ import { buildRequiredTextRule } from '@/forms/rules';
 import { showServerErrors } from '@/forms/serverErrors';
 
 const nameSchema = z.object({
-  displayName: buildRequiredTextRule(AccountUpdateSchema.properties.displayName, 'Enter your name.'),
+  displayName: buildRequiredTextRule(
+    AccountUpdateSchema.properties.displayName,
+    'Enter your name.',
+  ),
 });
 
 export function NameSheet({ account, onClose }: { account: StaffAccount; onClose: () => void }) {

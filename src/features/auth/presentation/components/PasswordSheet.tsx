@@ -18,7 +18,13 @@ import { savePassword, sendMagicLink } from '../../data/auth.repository';
 import { buildPasswordChangeSchema } from '../../domain/credentials';
 import { AUTH_MESSAGES } from '../authMessages';
 
-export function PasswordSheet({ account, onClose }: { account: StaffAccount; onClose: () => void }) {
+export function PasswordSheet({
+  account,
+  onClose,
+}: {
+  account: StaffAccount;
+  onClose: () => void;
+}) {
   const services = useServices();
   const form = useForm({
     resolver: zodResolver(buildPasswordChangeSchema(account.hasPassword)),

@@ -14,7 +14,10 @@ export function MemberRow({ member, isSelf, onPress }: MemberRowProps) {
     <Row
       leading={<StaffAvatar name={member.displayName} />}
       title={isSelf ? `${member.displayName} (you)` : member.displayName}
-      subtitle={joinParts([member.email, !member.hasSignedIn && 'Invited, not signed in yet'], '\n')}
+      subtitle={joinParts(
+        [member.email, !member.hasSignedIn && 'Invited, not signed in yet'],
+        '\n',
+      )}
       onPress={onPress}
     />
   );

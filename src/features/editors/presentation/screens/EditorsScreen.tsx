@@ -24,7 +24,11 @@ import { MemberSheet } from '../components/MemberSheet';
 
 const ROLE_GROUPS = [
   { role: 'owner', heading: 'Owners', footnote: 'Owners can also invite and remove staff.' },
-  { role: 'editor', heading: 'Editors', footnote: 'Tap someone to change their role or remove them.' },
+  {
+    role: 'editor',
+    heading: 'Editors',
+    footnote: 'Tap someone to change their role or remove them.',
+  },
 ] as const;
 
 const header = <DetailHeader title="Editors" />;

@@ -18,10 +18,10 @@ import { useStaffChurch } from '../hooks/useStaffChurch';
 
 // prettier-ignore
 const STATISTICS = [
-  { key: 'publishedPostCount', label: 'Published', icon: Send,         tone: 'success', route: routes.staffPosts },
-  { key: 'scheduledPostCount', label: 'Scheduled', icon: Clock,        tone: 'info',    route: routes.staffPosts },
-  { key: 'draftPostCount',     label: 'Drafts',    icon: FilePenLine,  tone: 'warning', route: routes.staffPosts },
-  { key: 'eventCount',         label: 'Events',    icon: CalendarDays, tone: 'link',    route: routes.staffEvents },
+  { key: 'publishedPostCount', label: 'Published',      icon: Send,         tone: 'success', route: routes.staffPosts },
+  { key: 'scheduledPostCount', label: 'Scheduled',      icon: Clock,        tone: 'info',    route: routes.staffPosts },
+  { key: 'draftPostCount',     label: 'Drafts',         icon: FilePenLine,  tone: 'warning', route: routes.staffPosts },
+  { key: 'upcomingEventCount', label: 'Events to come', icon: CalendarDays, tone: 'link',    route: routes.staffEvents },
 ] as const;
 
 export function StatisticTiles({ dashboard }: { dashboard: Dashboard }) {
