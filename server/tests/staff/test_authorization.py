@@ -1,14 +1,16 @@
 """Walks every staff route of the OpenAPI document, so a new route is covered without an edit."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 import pytest
 from sqlalchemy import select
 
 from belfry.attachments.models import Attachment
+from belfry.core.clock import get_now
 from belfry.core.database import Base
 from belfry.events.models import Event
 from belfry.links.models import Link
+from belfry.push.models import PushKind, PushMessage, PushStatus
 from tests.staff_routes import STAFF_ROUTES
 
 ACCOUNT_PATH_PREFIXES = ("/auth/", "/staff/account")
@@ -33,7 +35,19 @@ def church(factory):
 def ids(factory, church):
     """Rows of `church`, keyed by the names of the parameters and fields that refer to them."""
     church_list = factory.create_private_list(church)
-    post = factory.create_draft(church_list)
+    post = factory.create_post(church_list)
+    factory.save(
+        PushMessage(
+            key=f"post:{post.id}",
+            kind=PushKind.POST,
+            church_id=church.id,
+            list_ids=post.list_ids,
+            post_id=post.id,
+            text=post.title,
+            status=PushStatus.FAILED,
+            expires_at=get_now() + timedelta(days=1),
+        )
+    )
     local_start = datetime.fromisoformat("2027-02-07T10:00")
     rows = {
         "churchId": church,

@@ -1,7 +1,6 @@
-import { router, useFocusEffect } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { DetailHeader } from '@/components/ui/Headers';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -12,29 +11,16 @@ import { ChurchLogo } from '@/features/churches/presentation/components/ChurchLo
 import { ROLE_LABELS } from '@/features/staff/domain/roles';
 import { StaffIdentity } from '@/features/staff/presentation/components/StaffIdentity';
 import { useStaffAccount } from '@/features/staff/presentation/hooks/useStaffAccount';
-import { routes } from '@/navigation/routes';
 import { joinParts } from '@/utils/text';
 
 import { NameSheet } from '../components/NameSheet';
 import { PasswordSheet } from '../components/PasswordSheet';
 import { SignOutGroup } from '../components/SignOutGroup';
 
-/** The staff screen beneath leads to sign-in by itself, and so leaves the history too. */
-function leaveAccountScreen(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(routes.signIn);
-}
-
 export function AccountScreen() {
   const account = useStaffAccount();
-  const isSignedIn = account !== undefined;
   const [openSheet, setOpenSheet] = useState<'name' | 'password' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSignedIn) leaveAccountScreen();
-    }, [isSignedIn]),
-  );
   if (!account) return null;
 
   return (

@@ -29,14 +29,19 @@ function getFirstStep({ token, email, ...params }: SignInParams): Step {
 }
 
 /** Removes the sign-in screen from the history, so that Back does not return to it. */
-function StaffRedirect() {
+function SignInExit({ isFromAccount }: { isFromAccount: boolean }) {
   const church = useDefaultStaffChurch();
   const href = church ? routes.dashboard(church.id) : routes.staff;
-  useFocusEffect(useCallback(() => router.dismissTo(href), [href]));
+  useFocusEffect(
+    useCallback(() => {
+      if (isFromAccount && router.canGoBack()) router.back();
+      else router.dismissTo(href);
+    }, [isFromAccount, href]),
+  );
   return null;
 }
 
-function SignInFlow({ firstStep }: { firstStep: Step }) {
+function SignInFlow({ firstStep, isFromAccount }: { firstStep: Step; isFromAccount: boolean }) {
   const isSignedIn = useStaffSessionStore((state) => state.session !== null);
   const [step, setStep] = useState(firstStep);
 
@@ -71,11 +76,14 @@ function SignInFlow({ firstStep }: { firstStep: Step }) {
     );
   }
   if (step.name === 'newPassword') return <NewPasswordStep onDone={() => setStep(START_STEP)} />;
-  return <StaffRedirect />;
+  return <SignInExit isFromAccount={isFromAccount} />;
 }
 
 export function SignInScreen() {
   const params = useLocalSearchParams<SignInParams>();
+  const [isFromAccount] = useState(params.email !== undefined);
   // A link that opens while this screen is showing only changes its parameters.
-  return <SignInFlow key={params.token} firstStep={getFirstStep(params)} />;
+  return (
+    <SignInFlow key={params.token} firstStep={getFirstStep(params)} isFromAccount={isFromAccount} />
+  );
 }

@@ -13,13 +13,13 @@ import { routes } from '@/navigation/routes';
 import { invalidateAccount } from '../../data/account.repository';
 import { useDefaultStaffChurch, useStaffAccount } from '../hooks/useStaffAccount';
 
-/** Leads to sign-in or to a dashboard, and stays only for a user who has no church. */
+/** Leads to a dashboard, and stays only for a user who has no church. */
 export function StaffEntryScreen() {
   const account = useStaffAccount();
   const church = useDefaultStaffChurch();
   const isOnline = useIsOnline();
   const refresh = useMutation({ mutationFn: invalidateAccount });
-  if (!account) return <Redirect href={routes.signIn} />;
+  if (!account) return null;
   if (church) return <Redirect href={routes.dashboard(church.id)} />;
 
   return (
