@@ -1,17 +1,16 @@
 """The events part of a sync."""
 
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from belfry.events.models import Event
+from belfry.events.models import Event, EventRow
 from belfry.events.occurrences import expand_schedule, get_local_month, get_window_start
 from belfry.events.push_text import format_reminder_text
 from belfry.events.schedule import build_schedule
-from belfry.events.schemas import ReaderEvent
+from belfry.events.schemas import EventContent, ReaderEvent
 from belfry.subscriptions.access import ReaderAccess
 
 SELECT_CHURCH_EVENTS = select(Event.__table__).where(Event.church_id == bindparam("church_id"))
@@ -28,33 +27,39 @@ class EventChanges:
     removed_ids: list[UUID]
 
 
-def is_event_visible(row: Row[*tuple[Any, ...]], access: ReaderAccess) -> bool:
+def is_event_visible(row: EventRow, access: ReaderAccess) -> bool:
     return row.deleted_at is None and not set(row.list_ids).isdisjoint(access.visible_list_ids)
+
+
+def build_reader_event(event: Event | EventRow, time_zone: str) -> ReaderEvent | None:
+    """Return None if the calendar window holds no occurrence of `event`."""
+    schedule = build_schedule(event, time_zone)
+    occurrences = expand_schedule(schedule, get_local_month(time_zone))
+    if not occurrences:
+        return None
+    return ReaderEvent(
+        **{name: getattr(event, name) for name in EventContent.model_fields},
+        reminder_text=format_reminder_text(event.title, schedule),
+        occurrences=list(occurrences),
+    )
 
 
 async def list_event_changes(
     connection: AsyncConnection, access: ReaderAccess, since_revision: int | None
 ) -> EventChanges:
     """Return the changes after `since_revision`, or every visible event if it is None."""
-    month = get_local_month(access.time_zone)
     rows = await connection.execute(
         SELECT_WINDOW_EVENTS if since_revision is None else SELECT_CHANGED_EVENTS,
         {
             "church_id": access.church_id,
             "since_revision": since_revision,
-            "window_start": get_window_start(month),
+            "window_start": get_window_start(get_local_month(access.time_zone)),
         },
     )
     changes = EventChanges(events=[], removed_ids=[])
     for row in rows:
-        schedule = build_schedule(row, access.time_zone)
-        if is_event_visible(row, access) and (occurrences := expand_schedule(schedule, month)):
-            reminder_text = format_reminder_text(row.title, schedule)
-            changes.events.append(
-                ReaderEvent(
-                    **row._asdict(), reminder_text=reminder_text, occurrences=list(occurrences)
-                )
-            )
+        if is_event_visible(row, access) and (event := build_reader_event(row, access.time_zone)):
+            changes.events.append(event)
         elif since_revision is not None:
             changes.removed_ids.append(row.id)
     return changes

@@ -5,18 +5,17 @@ import re
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from functools import cache
-from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 import icalendar
-from sqlalchemy import Row, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from belfry.churches.models import Church
 from belfry.core.schemas import MAX_YEAR, MIN_YEAR
 from belfry.events.changes import SELECT_WINDOW_EVENTS, is_event_visible
-from belfry.events.models import Event
+from belfry.events.models import Event, EventRow
 from belfry.events.occurrences import get_local_month, get_window_start, list_cancelled_dates
 from belfry.events.schedule import (
     ONE_DAY,
@@ -28,8 +27,6 @@ from belfry.events.schedule import (
     get_start,
 )
 from belfry.subscriptions.access import get_reader_access
-
-EventRow = Row[*tuple[Any, ...]]
 
 REFRESH_INTERVAL = timedelta(hours=6)
 # RFC 5545 text may hold no control character but a tab and an escaped line feed.

@@ -1,12 +1,16 @@
 from datetime import date, datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Date, DateTime, ForeignKey, Index, text
+from sqlalchemy import BigInteger, Date, DateTime, ForeignKey, Index, Row, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from belfry.core.clock import get_now
 from belfry.core.database import Base, CreationTime, UuidPrimaryKey
+
+# A row of every column of Event, from a query that skips the ORM.
+EventRow = Row[*tuple[Any, ...]]
 
 
 class Event(Base):

@@ -3,14 +3,12 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
-from typing import Any
 from uuid import UUID
 
 from dateutil.rrule import rrulestr
-from sqlalchemy import Row
 
 from belfry.core.clock import convert_to_utc
-from belfry.events.models import Event
+from belfry.events.models import Event, EventRow
 from belfry.events.schemas import Reminder
 
 ALL_DAY_REMINDER_TIME = time(9)
@@ -33,7 +31,7 @@ class Schedule:
     reminder_version: int
 
 
-def build_schedule(event: Event | Row[*tuple[Any, ...]], time_zone: str) -> Schedule:
+def build_schedule(event: Event | EventRow, time_zone: str) -> Schedule:
     return Schedule(
         event_id=event.id,
         time_zone=time_zone,
