@@ -32,6 +32,10 @@ test('calendar and event detail', async ({ backend, openPhone }) => {
   await cancelledDay.click();
   await getButton(page, /^Cancelled/).click();
   await captureState(page, 'event-cancelled');
+
+  const newsPage = await openPhone(routes.churchHome(church.id), { deviceId });
+  await expect(getButton(newsPage, /^Next event/)).toBeVisible();
+  await captureContent(newsPage, 'next-event');
 });
 
 test('calendar states', async ({ backend, openPhone }) => {
@@ -45,6 +49,9 @@ test('calendar states', async ({ backend, openPhone }) => {
   await captureContent(page, 'calendar-empty', { isLong: true });
   await page.context().setOffline(true);
   await captureState(page, 'calendar-offline');
+  await getButton(page, /^Subscribe in my calendar/).click();
+  await expect(getButton(page, 'Share the address')).toBeVisible();
+  await captureContent(page, 'calendar-subscription');
 
   const eventPage = await openPhone(routes.event(church.id, 'deleted', '').pathname, { deviceId });
   await expect(eventPage.getByText('This event is no longer available')).toBeVisible();
@@ -86,6 +93,7 @@ test('new event and staff states', async ({ backend, openPhone }) => {
   await pickValue(page, 'End time', '09:00');
   await getButton(page, 'Save event').click();
   await captureState(page, 'event-editor-errors');
+  await expect(page.getByText(/^Not saved/)).toBeHidden();
   await page.context().setOffline(true);
   await captureState(page, 'event-editor-offline');
 });

@@ -18,7 +18,8 @@ const { properties } = EventCreationSchema;
 /** By the server's error codes. */
 export const EVENT_ERROR_MESSAGES = {
   end_before_start: 'The end can’t be before the start.',
-  too_long_to_repeat: 'An event that repeats must be shorter than a week.',
+  too_long_to_repeat:
+    'An event that repeats must be shorter than a week. To choose when it stops repeating, use “End the series”.',
   year_out_of_range: 'Please check the year.',
   string_pattern_mismatch: 'Please check the year of the last date.',
   too_short: 'Choose at least one list.',

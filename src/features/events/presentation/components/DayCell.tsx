@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/theme/colors';
 import { createStyles } from '@/theme/createStyles';
 import { radii, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeProvider';
 import { formatWallClock } from '@/utils/dates';
 import { formatCount, joinParts } from '@/utils/text';
 
@@ -14,8 +15,8 @@ import type { AgendaEntry } from '../../domain/agenda';
 import { parseDate } from '../../domain/calendarDates';
 
 const MAX_DOT_COUNT = 3;
-const DISC_SIZE = 36;
-const DOT_SIZE = 6;
+const DISC_SIZE = 42;
+const DOT_SIZE = 5;
 
 interface DayCellProps {
   date: string;
@@ -34,6 +35,8 @@ function getNumberColor({ date, today, isSelected }: DayCellProps): ColorName {
 export function DayCell(props: DayCellProps) {
   const { date, today, entries, isSelected, onPress } = props;
   const styles = useStyles();
+  const { colors } = useTheme();
+  const dotColor = isSelected ? colors.onAccent : colors.accent;
   const cancelledCount = entries.filter(({ occurrence }) => occurrence.cancelled).length;
   const label = joinParts([
     date === today && 'Today',
@@ -50,37 +53,40 @@ export function DayCell(props: DayCellProps) {
       onPress={() => onPress()}
       style={styles.cell}
     >
-      <View style={[styles.disc, date === today && !isSelected && styles.today]}>
-        {isSelected && <Gradient style={styles.selection} />}
+      <View style={styles.disc}>
+        {date === today && !isSelected && <View style={[styles.fill, styles.today]} />}
+        {isSelected && <Gradient style={[styles.fill, styles.selection]} />}
         <AppText variant="barTitle" color={getNumberColor(props)}>
           {parseDate(date).getDate()}
         </AppText>
+        <HStack gap="xxs" style={styles.dots}>
+          {entries.slice(0, MAX_DOT_COUNT).map(({ event, occurrence }) => (
+            <View
+              key={event.id + occurrence.start}
+              style={[
+                styles.dot,
+                { borderColor: dotColor },
+                !occurrence.cancelled && { backgroundColor: dotColor },
+              ]}
+            />
+          ))}
+        </HStack>
       </View>
-      <HStack gap="xxs" style={styles.dots}>
-        {entries.slice(0, MAX_DOT_COUNT).map(({ event, occurrence }) => (
-          <View
-            key={event.id + occurrence.start}
-            style={[styles.dot, occurrence.cancelled ? styles.cancelledDot : styles.activeDot]}
-          />
-        ))}
-      </HStack>
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  cell: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingBottom: spacing.xxs },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   disc: {
     width: DISC_SIZE,
     height: DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.full,
   },
+  fill: { ...StyleSheet.absoluteFill, borderRadius: radii.full },
   today: { borderWidth: 1.5, borderColor: colors.accent, backgroundColor: colors.accentTint },
-  selection: { ...StyleSheet.absoluteFill, borderRadius: radii.full, boxShadow: shadows.button },
-  dots: { height: DOT_SIZE },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.full },
-  activeDot: { backgroundColor: colors.accent },
-  cancelledDot: { borderWidth: 1, borderColor: colors.textMuted },
+  selection: { boxShadow: shadows.button },
+  dots: { position: 'absolute', bottom: spacing.xs },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderWidth: 1, borderRadius: radii.full },
 }));

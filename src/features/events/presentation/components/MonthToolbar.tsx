@@ -4,8 +4,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { HStack } from '@/components/ui/Stack';
+import { HStack, VStack } from '@/components/ui/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTheme } from '@/theme/ThemeProvider';
 import { formatWallClock } from '@/utils/dates';
 
 import type { CalendarView } from '../hooks/useCalendarView';
@@ -13,8 +14,10 @@ import type { CalendarView } from '../hooks/useCalendarView';
 export function MonthToolbar({ view }: { view: CalendarView }) {
   const title = formatWallClock(`${view.month}-01`, 'monthAndYear');
   useAnnouncement(title);
+  // The layout does not depend on the title's length, so the arrows stay under the finger.
+  const Container = useTheme().isLargeText ? VStack : HStack;
   return (
-    <HStack gap="xs" justify="space-between" wraps>
+    <Container gap="sm" justify="space-between">
       <AppText variant="sectionTitle" role="heading">
         {title}
       </AppText>
@@ -35,6 +38,6 @@ export function MonthToolbar({ view }: { view: CalendarView }) {
           onPress={() => view.changeMonth(1)}
         />
       </HStack>
-    </HStack>
+    </Container>
   );
 }

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { HomeTabList } from '@/features/home/presentation/components/HomeTabList';
 import { useChurchHome } from '@/features/home/presentation/hooks/useChurchHome';
 import type { ChurchCache } from '@/features/sync/domain/churchCache';
@@ -20,11 +21,11 @@ import { type CalendarView, useCalendarView } from '../hooks/useCalendarView';
 
 function getEmptyText({ selectedDate, omitsPastDays }: CalendarView) {
   if (selectedDate) {
-    return { title: 'Nothing on this day', message: 'Days with a dot have something on.' };
+    return { title: 'Nothing on this day', subtitle: 'Days with a dot have something on.' };
   }
   return {
     title: omitsPastDays ? 'Nothing more this month' : 'Nothing on this month',
-    message: 'Try the next month. When the church adds an event, it will appear here.',
+    subtitle: 'Try the next month. When the church adds an event, it will appear here.',
   };
 }
 
@@ -50,7 +51,11 @@ function CalendarList({ cache: { church, events } }: { cache: ChurchCache }) {
           onPress={() => router.push(routes.event(church.id, event.id, occurrence.start))}
         />
       )}
-      ListEmptyComponent={<EmptyState icon={CalendarDays} {...getEmptyText(view)} />}
+      ListEmptyComponent={
+        <RowGroup>
+          <Row icon={CalendarDays} {...getEmptyText(view)} />
+        </RowGroup>
+      }
       ListFooterComponent={
         <View style={styles.footer}>
           <SubscribeRow churchId={church.id} />
