@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -9,9 +8,9 @@ import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useFileCacheCleanup } from '@/features/attachments/presentation/hooks/useFileCacheCleanup';
 import { useNotifications } from '@/features/notifications/presentation/hooks/useNotifications';
 import { useDeviceRegistration } from '@/features/subscriptions/presentation/hooks/useDeviceRegistration';
+import { StackLayout } from '@/navigation/StackLayout';
 import { useServices } from '@/services/ServicesContext';
 import { fontAssets } from '@/theme/fonts';
-import { useTheme } from '@/theme/ThemeProvider';
 
 import { RecoveryScreen } from './RecoveryScreen';
 import { buildAppStateQuery } from '../../data/appState';
@@ -35,7 +34,6 @@ export function RootLayout() {
 }
 
 function RootNavigator() {
-  const { colors } = useTheme();
   useDeviceRegistration();
   useNotifications();
   useFileCacheCleanup();
@@ -43,9 +41,7 @@ function RootNavigator() {
   return (
     <OverlayHost>
       <StatusBar style="auto" />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      />
+      <StackLayout />
     </OverlayHost>
   );
 }
