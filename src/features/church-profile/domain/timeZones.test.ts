@@ -9,7 +9,7 @@ test('offers the best-known zones of the church’s country first', () => {
   ]);
 });
 
-test('describes a shared zone by its countries and their cities', () => {
+test('describes a shared zone by the church’s country, and matches its city', () => {
   const [option] = buildTimeZoneOptions('NL', 'Europe/London');
 
   expect(option?.subtitle).toContain('Netherlands');

@@ -23,15 +23,20 @@ function getCityName(zoneName: string): string {
   return zoneName.slice(zoneName.lastIndexOf('/') + 1).replace(/_/g, ' ');
 }
 
-function buildOption(zone: Timezone, aliases: Timezone[]) {
+function buildOption(zone: Timezone, aliases: Timezone[], countryCode: string) {
   const city = getCityName(zone.name);
   const region = REGION_NAMES[zone.name];
-  const countryNames = zone.countries.map((code) => getCountry(code)?.name);
+  const shownCode = zone.countries.find((code) => code === countryCode) ?? zone.countries[0];
+  const countryName = shownCode && getCountry(shownCode)?.name;
+  const otherNames = [
+    ...zone.countries.map((code) => getCountry(code)?.name),
+    ...aliases.map((alias) => getCityName(alias.name)),
+  ];
   return {
     value: zone.name,
     label: region ? `${region} (${city})` : city,
-    subtitle: joinParts([joinParts(countryNames), `UTC${zone.utcOffsetStr}`], ' · '),
-    keywords: aliases.map((alias) => getCityName(alias.name)).join(' '),
+    subtitle: joinParts([countryName, `UTC${zone.utcOffsetStr}`], ' · '),
+    keywords: joinParts(otherNames),
   };
 }
 
@@ -54,6 +59,7 @@ export function buildTimeZoneOptions(countryCode: string, savedZoneName: string)
       ...buildOption(
         zone,
         aliases.filter((alias) => alias.aliasOf === zone.name),
+        countryCode,
       ),
       rank: getRank(zone),
     }))

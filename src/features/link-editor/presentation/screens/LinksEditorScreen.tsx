@@ -13,6 +13,7 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { formatHostName } from '@/features/browser/domain/urls';
 import { useMoveItem } from '@/features/staff/presentation/hooks/useMoveItem';
 import { useStaffChurch } from '@/features/staff/presentation/hooks/useStaffChurch';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -70,7 +71,7 @@ export function LinksEditorScreen() {
                 icon={LinkIcon}
                 tone="link"
                 title={link.title}
-                subtitle={link.url}
+                subtitle={formatHostName(link.url)}
                 spokenLabel={`Edit ${link.title}`}
                 onPress={() => setSheet({ link })}
                 actions={

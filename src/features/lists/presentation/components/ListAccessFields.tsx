@@ -61,7 +61,7 @@ export function ListAccessFields({ control, list }: ListAccessFieldsProps) {
             render={({ field }) => (
               <SwitchRow
                 title="Add current followers"
-                subtitle="They can switch it off. Otherwise they have to find it and choose it."
+                subtitle="They’ll hear from this list straight away, and can switch it off."
                 value={field.value}
                 onChange={field.onChange}
               />

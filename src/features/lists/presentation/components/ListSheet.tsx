@@ -84,7 +84,7 @@ export function ListSheet({ list, onClose }: ListSheetProps) {
         control={form.control}
         name="name"
         label="Name"
-        placeholder="Such as Choir or Youth"
+        placeholder="Such as Choir"
         characterLimit={MAX_NAME_LENGTH}
       />
       <TextField
@@ -92,7 +92,7 @@ export function ListSheet({ list, onClose }: ListSheetProps) {
         name="description"
         label="Description"
         isOptional
-        placeholder="What people will hear about"
+        helper="A few words on what people will hear about."
       />
       <ListAccessFields control={form.control} list={list} />
     </EditorSheet>

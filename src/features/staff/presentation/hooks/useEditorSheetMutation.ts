@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import type { ErrorMessages } from '@/api/errorMessages';
@@ -19,16 +19,15 @@ export function useEditorSheetMutation<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   messages: ErrorMessages,
   onClose: () => void,
-): UseMutationResult<unknown, Error, SheetWrite> {
+): { mutate: (write: SheetWrite) => void; isPending: boolean } {
   const { id: churchId } = useStaffChurch();
-  return useMutation({
-    mutationFn: ({ send }) => send(),
-    onSuccess: (_, { successMessage }) => {
-      onClose();
-      showToast(successMessage);
-    },
+  const { mutate, isPending } = useMutation({
+    mutationFn: ({ send }: SheetWrite) => send(),
+    onSuccess: (_, { successMessage }) => showToast(successMessage),
     onError: (error) => showServerErrors(form, error, messages),
     // A request that timed out can still have been applied.
     onSettled: () => invalidateStaffChurch(churchId),
   });
+  // A callback of `mutate` does not run after unmount, so a slow save cannot close a later sheet.
+  return { mutate: (write) => mutate(write, { onSuccess: onClose }), isPending };
 }
