@@ -23,11 +23,14 @@ async function createChannels(): Promise<void> {
   }
 }
 
-/** `status` is not read: on Android 13 and later it is `denied` before the first request. */
+/**
+ * On Android 13 and later `status` is `denied` whenever notifications are off: before the first
+ * request, and also when they are switched off while the runtime permission stays `granted`.
+ */
 function convertPermission(
   response: Notifications.NotificationPermissionsStatus,
 ): NotificationPermission {
-  if (response.granted) return 'granted';
+  if (response.granted) return response.status === 'denied' ? 'denied' : 'granted';
   return response.canAskAgain ? 'undetermined' : 'denied';
 }
 
@@ -38,7 +41,8 @@ async function submitNotification(
   await createChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: key,
-    content: { title, body, data: target, sound: true },
+    // iOS stores `data` as a property list, which cannot hold the nulls in `target`.
+    content: { title, body, data: { target: JSON.stringify(target) }, sound: true },
     trigger,
   });
 }
@@ -46,7 +50,9 @@ async function submitNotification(
 function subscribeToTaps(handler: (target: NotificationTarget) => void): () => void {
   function reportTap({ notification }: Notifications.NotificationResponse): void {
     Notifications.clearLastNotificationResponse();
-    handler(notification.request.content.data as NotificationTarget);
+    const target = notification.request.content.data?.target;
+    // A tap on the system's summary of several notifications has no target.
+    if (typeof target === 'string') handler(JSON.parse(target));
   }
 
   const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
