@@ -55,6 +55,9 @@ function createViewer(container: HTMLDivElement, linkService: PDFLinkService): P
 }
 
 async function showDocument(): Promise<void> {
+  // pdf.js sizes its pages with this function. Without it, the app offers to open another app.
+  if (!CSS.supports('width', 'round(1px, 1px)')) throw new Error('The WebView lacks CSS round()');
+
   GlobalWorkerOptions.workerPort = createWorker();
   const data = await readFile(decodeURIComponent(location.hash.slice(1)));
   const pdf = await getDocument({ data, BinaryDataFactory: EmbeddedDataFactory }).promise;

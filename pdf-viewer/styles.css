@@ -20,3 +20,8 @@ body {
 .pdfViewer {
   padding-bottom: 96px;
 }
+
+/* The icon of a sticky note is an image file that the page does not embed. */
+.textAnnotation img {
+  display: none;
+}

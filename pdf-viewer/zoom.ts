@@ -6,6 +6,8 @@ import { clampZoom, getDoubleTapZoom } from '@/features/attachments/domain/zoom'
 
 // During a pinch, pages are stretched; they are drawn again once it pauses for this long.
 const DRAWING_DELAY_MS = 300;
+// Small enough to show the whole width of a landscape sheet among portrait ones.
+const MIN_ZOOM = 0.7;
 
 /** Fits the pages to the screen's width, also after a rotation, and handles the zoom gestures. */
 export function enableZoom(viewer: PDFViewer): void {
@@ -24,7 +26,7 @@ export function enableZoom(viewer: PDFViewer): void {
   }
 
   function setZoom(newZoom: number, origin: number[], pan?: number[]): void {
-    zoom = clampZoom(newZoom);
+    zoom = clampZoom(newZoom, MIN_ZOOM);
     // Rounded down as the viewer would round it, so that a fitted page never overflows.
     const scale = Math.floor(fittedScale * zoom * 100) / 100;
     const scaleFactor = scale / viewer.currentScale;

@@ -7,8 +7,8 @@ import { buildSync } from 'esbuild';
 
 const OUTPUT_PATH = 'assets/generated/pdfViewer.html';
 const PDFJS_DIRECTORY = dirname(require.resolve('pdfjs-dist/package.json'));
-// The last WebView release for Android 7.
-const BROWSER_TARGET = 'chrome119';
+// The oldest WebView that pdf.js runs in.
+const BROWSER_TARGET = 'chrome125';
 
 // Scans need the decoders, and Chinese, Japanese and Korean text can need the character maps.
 const EMBEDDED_PATHS = [

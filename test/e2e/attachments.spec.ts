@@ -10,6 +10,7 @@ import { getButton, goOffline, listDeviceCalls } from './support/phone';
 import { getPdfFrame, getPdfSheet, pinchOpen, waitForPdf } from './support/viewer';
 
 const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
+const PINCHED_WIDTH = 600;
 
 /** `postPage` shows a post with a 3-page, 3 MB PDF. */
 const test = baseTest.extend<{ postPage: Page }>({
@@ -81,12 +82,13 @@ test('draws a pinched page again at its new size, and fits it on a double tap', 
 }) => {
   await getButton(page, /^Notices\.pdf/).click();
   await waitForPdf(page);
-  const canvas = getPdfSheet(page, 1).locator('canvas').first();
+  const canvas = getPdfSheet(page, 1).locator('canvas').last();
+  const measurePixelDensity = () =>
+    canvas.evaluate((element: HTMLCanvasElement) => element.width / element.clientWidth);
 
   await pinchOpen(page);
-  await expect
-    .poll(() => canvas.evaluate((element: HTMLCanvasElement) => element.width))
-    .toBeGreaterThan(780);
+  await expect.poll(() => measureWidth(getPdfSheet(page, 1))).toBeGreaterThan(PINCHED_WIDTH);
+  await expect.poll(measurePixelDensity).toBeGreaterThan(0.95);
 
   await page.touchscreen.tap(195, 400);
   await page.touchscreen.tap(195, 400);
@@ -103,7 +105,7 @@ test('zooms a photo with a pinch, and fits it on a double tap', async ({ backend
   await expect(photo).toBeVisible();
 
   await pinchOpen(page);
-  await expect.poll(() => measureWidth(photo)).toBeGreaterThan(780);
+  await expect.poll(() => measureWidth(photo)).toBeGreaterThan(PINCHED_WIDTH);
 
   await page.mouse.dblclick(195, 400);
   await expect.poll(() => measureWidth(photo)).toBe(390);

@@ -27,7 +27,7 @@ async function openNewsletter(page: Page): Promise<void> {
 
 test('reading a newsletter', async ({ feedPage: page }) => {
   await getButton(page, /This week’s newsletter/).click();
-  await captureContent(page, 'attachments-post-pdf');
+  await captureContent(page, 'attachments-post-pdf', { isLong: true });
   await getButton(page, /^Parish News\.pdf/).click();
   await waitForPdf(page);
   await captureContent(page, 'viewer-pdf');

@@ -1,6 +1,6 @@
 import asyncio
-from collections.abc import AsyncGenerator
-from contextlib import suppress
+from collections.abc import AsyncGenerator, Iterator
+from contextlib import contextmanager, suppress
 from pathlib import Path
 from typing import BinaryIO
 from uuid import uuid4
@@ -12,6 +12,14 @@ from belfry.adapters.storage_common import CHUNK_BYTES, StorageUnavailableError
 from belfry.core.errors import NotFoundError
 
 
+@contextmanager
+def convert_disk_errors(key: str) -> Iterator[None]:
+    try:
+        yield
+    except OSError as error:
+        raise StorageUnavailableError(f"The disk failed for key={key}: {error.strerror}") from error
+
+
 class DiskFileStorage:
     def __init__(self, storage_directory: Path) -> None:
         self._storage_directory = storage_directory
@@ -21,13 +29,12 @@ class DiskFileStorage:
         partial_path = path.with_name(f"{uuid4()}.part")
         source.seek(0)
         try:
-            await aiofiles.os.makedirs(path.parent, exist_ok=True)
-            async with aiofiles.open(partial_path, "wb") as file:
-                while chunk := await asyncio.to_thread(source.read, CHUNK_BYTES):
-                    await file.write(chunk)
-            await aiofiles.os.replace(partial_path, path)
-        except OSError as error:
-            raise StorageUnavailableError(f"Cannot write key={key}: {error.strerror}") from error
+            with convert_disk_errors(key):
+                await aiofiles.os.makedirs(path.parent, exist_ok=True)
+                async with aiofiles.open(partial_path, "wb") as file:
+                    while chunk := await asyncio.to_thread(source.read, CHUNK_BYTES):
+                        await file.write(chunk)
+                await aiofiles.os.replace(partial_path, path)
         finally:
             with suppress(OSError):
                 await aiofiles.os.remove(partial_path)
@@ -45,5 +52,5 @@ class DiskFileStorage:
                 yield await file.read(min(CHUNK_BYTES, byte_range.stop - offset))
 
     async def delete(self, key: str) -> None:
-        with suppress(FileNotFoundError):
+        with convert_disk_errors(key), suppress(FileNotFoundError):
             await aiofiles.os.remove(self._storage_directory / key)

@@ -1,3 +1,4 @@
+import logging
 from collections.abc import Callable, Coroutine
 from typing import Any
 
@@ -9,6 +10,8 @@ from starlette.exceptions import HTTPException
 from belfry.adapters.storage_common import StorageUnavailableError
 from belfry.auth.dependencies import require_staff_session
 from belfry.web.dependencies import get_services
+
+logger = logging.getLogger(__name__)
 
 read_bearer_token = HTTPBearer(auto_error=False)
 
@@ -28,9 +31,13 @@ class StaffUploadRoute(APIRoute):
                 await require_staff_session(await read_bearer_token(request), session)
             try:
                 return await handle_request(request)
+            except StorageUnavailableError as error:
+                logger.error("Cannot store an upload: %s", error.__cause__)
+                raise
             except HTTPException as error:
                 # FastAPI reports a full temporary directory as a malformed body.
                 if isinstance(error.__cause__, OSError):
+                    logger.error("Cannot spool an upload: %s", error.__cause__)
                     raise StorageUnavailableError("Cannot spool the upload to disk") from error
                 raise
 

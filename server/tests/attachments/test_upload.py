@@ -168,6 +168,14 @@ def test_full_disk_leaves_no_row_and_no_file(upload, post, session, list_stored_
     assert (count_attachments(session), list_stored_files()) == (0, [])
 
 
+def test_unusable_storage_directory_is_a_storage_failure(upload, post, settings):
+    settings.storage_directory.touch()
+
+    response = upload(post)
+
+    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
+
+
 def test_full_temporary_directory_is_a_storage_failure(upload, post, monkeypatch):
     monkeypatch.setattr(SpooledTemporaryFile, "write", raise_disk_full)
 

@@ -3,7 +3,7 @@ import { clampTransform, clampZoom, FITTED_TRANSFORM, zoomAtPoint } from './zoom
 const viewport = { width: 400, height: 800 };
 
 test('keeps the zoom between the fitted size and six times that', () => {
-  expect([0.5, 2, 9].map(clampZoom)).toEqual([1, 2, 6]);
+  expect([0.5, 2, 9].map((zoom) => clampZoom(zoom, 1))).toEqual([1, 2, 6]);
 });
 
 test('keeps the content under the focus in place', () => {

@@ -18,14 +18,14 @@ type ZoomTransform = Record<'zoom' | 'x' | 'y', number>;
 
 export const FITTED_TRANSFORM: ZoomTransform = { zoom: 1, x: 0, y: 0 };
 
-export function clampZoom(zoom: number): number {
+export function clampZoom(zoom: number, minZoom: number): number {
   'worklet';
-  return Math.min(Math.max(zoom, 1), MAX_ZOOM);
+  return Math.min(Math.max(zoom, minZoom), MAX_ZOOM);
 }
 
 export function getDoubleTapZoom(zoom: number): number {
   'worklet';
-  return zoom > 1 ? 1 : DOUBLE_TAP_ZOOM;
+  return zoom === 1 ? DOUBLE_TAP_ZOOM : 1;
 }
 
 /** Changes the zoom, and keeps the content under `focus`, a point in the viewport, in place. */
@@ -36,7 +36,7 @@ export function zoomAtPoint(
   viewport: Size,
 ): ZoomTransform {
   'worklet';
-  const zoom = clampZoom(newZoom);
+  const zoom = clampZoom(newZoom, 1);
   const ratio = zoom / transform.zoom;
   const focusX = focus.x - viewport.width / 2;
   const focusY = focus.y - viewport.height / 2;

@@ -60,7 +60,7 @@ export function LandscapeControls({ actions, onExitFullScreen }: LandscapeContro
         <>
           <BackButton isClose />
           <FileActionButtons actions={actions} />
-          <RoundButton label="Leave full screen" icon={Minimize} onPress={onExitFullScreen} />
+          <RoundButton label="Exit full screen" icon={Minimize} onPress={onExitFullScreen} />
         </>
       )}
       <RoundButton
