@@ -33,7 +33,7 @@ export function isSameYear(date: string, otherDate: string): boolean {
   return date.slice(0, 4) === otherDate.slice(0, 4);
 }
 
-export interface TimeDetail {
+interface TimeDetail {
   label: string;
   text: string;
 }
