@@ -65,6 +65,7 @@ export default function buildConfig({ projectRoot }: ConfigContext): ExpoConfig 
     },
     plugins: [
       'expo-router',
+      'expo-asset',
       'expo-background-task',
       'expo-localization',
       '@react-native-community/datetimepicker',

@@ -85,7 +85,7 @@ async def get_dashboard(church: Church, tables: StubTables) -> Dashboard:
         published_post_count=counts.published,
         scheduled_post_count=counts.scheduled,
         draft_post_count=counts.draft,
-        event_count=len(church.events),
+        upcoming_event_count=len(church.events),
     )
 
 

@@ -53,6 +53,8 @@ function buildPressProps({ post, listNames, timeAgo, isUnread }: PostCardProps) 
 export const HeroPostCard = memo(function HeroPostCard(props: PostCardProps) {
   const { post, listNames, timeAgo, isUnread } = props;
   const previewText = buildPreviewText(post.body);
+  const attachmentCount = post.attachments.length;
+  const attachmentText = attachmentCount > 0 && formatCount(attachmentCount, 'attachment');
   return (
     <HeroCard {...buildPressProps(props)}>
       <HStack gap="sm" justify="space-between">
@@ -71,7 +73,7 @@ export const HeroPostCard = memo(function HeroPostCard(props: PostCardProps) {
       </VStack>
       <HStack gap="sm" justify="space-between">
         <AppText variant="caption" color="onAccent">
-          {joinParts([listNames, timeAgo], ' · ')}
+          {joinParts([listNames, timeAgo, attachmentText], ' · ')}
         </AppText>
         <Icon icon={ChevronRight} color="onAccent" />
       </HStack>
@@ -100,7 +102,7 @@ export const PostCard = memo(function PostCard(props: PostCardProps) {
         {previewText !== '' && <AppText numberOfLines={3}>{previewText}</AppText>}
       </VStack>
       <PostPhotoPreview post={post} />
-      {attachmentCount > 0 && (
+      {attachmentCount > 1 && (
         <>
           <Divider />
           <IconText icon={Paperclip} text={formatCount(attachmentCount, 'attachment')} />
