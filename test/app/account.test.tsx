@@ -94,6 +94,23 @@ test('sets a first password without asking for a current one', async () => {
   });
 });
 
+test('offers an emailed code when a first password needs a fresh sign-in', async () => {
+  await renderAccount(
+    {
+      'PUT /staff/account/password': () => new StubError(422, 'fresh_sign_in_required'),
+      'POST /auth/magic-links': () => undefined,
+    },
+    buildAccountSession({ hasPassword: false }),
+  );
+
+  await pressButton(/^Set a password/);
+  await typeInto('New password', 'three plain words');
+  await pressButton('Save password');
+  await pressButton('Email me a code');
+
+  expect(await screen.findByText('Check your email')).toBeOnTheScreen();
+});
+
 test('resets a forgotten password while signed in, and returns to the account', async () => {
   const { getPathname } = await renderAccount({
     'POST /auth/magic-links': () => undefined,

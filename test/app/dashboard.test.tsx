@@ -26,8 +26,8 @@ test('shows the counts of posts, events and subscribers', async () => {
   await renderStaff(routes.staff);
 
   expect(await screen.findByText('41 subscribers')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Published: 12' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Events to come: 5' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Published posts: 12' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Upcoming events: 5' })).toBeOnTheScreen();
 });
 
 test('keeps the tools when the counts fail to load', async () => {

@@ -61,7 +61,7 @@ test('dashboard', async ({ backend, openPhone }) => {
   await getButton(page, 'Switch church').click();
   await captureContent(page, 'dashboard-switcher');
   await page.getByRole('radio', { name: /^Zion/ }).click();
-  await expect(getButton(page, 'Published: 0')).toBeVisible();
+  await expect(getButton(page, 'Published posts: 0')).toBeVisible();
   await captureState(page, 'dashboard-empty');
   await captureFallbackStates(page, 'dashboard', '/staff/churches/*/dashboard');
 });

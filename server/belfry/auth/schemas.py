@@ -23,7 +23,7 @@ class PasswordUpdate(RequestModel):
     new_password: NewPassword
     current_password: Password | None = Field(
         default=None,
-        description="Not needed for a first password, or just after a magic-link sign-in.",
+        description="Not needed just after a magic-link sign-in.",
     )
 
 

@@ -81,7 +81,7 @@ async def change_password(
     staff_user = await session.get_one(StaffUser, staff_session.staff_user_id)
     reset_deadline = staff_session.can_reset_password_until
     can_reset = reset_deadline is not None and get_now() < reset_deadline
-    if staff_user.password_hash is not None and not can_reset:
+    if not can_reset:
         await check_current_password(session, staff_user, update.current_password)
 
     staff_user.password_hash = await hash_password(update.new_password)
@@ -100,7 +100,7 @@ async def check_current_password(
     if password is None:
         raise InvalidInputError(
             "currentPassword is required unless the session is a fresh magic-link sign-in",
-            code="current_password_required",
+            code="fresh_sign_in_required",
         )
     if not await attempt_password(session, staff_user.email, password, staff_user.password_hash):
         raise InvalidInputError(

@@ -107,11 +107,15 @@ def test_wrong_current_passwords_are_rate_limited(client, factory, staff_user):
     assert change_password(client, headers, currentPassword=OLD_PASSWORD).status_code == 429
 
 
-def test_first_password_needs_no_current_password(client, factory, church):
+def test_first_password_needs_fresh_magic_link_session(client, factory, church, request_link):
     staff_user = factory.create_staff_user(church)
+    link = request_link(email=staff_user.email)
+    result = client.post("/auth/magic-links/redeem", json={"token": link.token}).json()
 
-    change_password(client, factory.create_session_headers(staff_user))
+    refusal = change_password(client, factory.create_session_headers(staff_user))
+    change_password(client, {"Authorization": f"Bearer {result['token']}"})
 
+    assert refusal.json()["code"] == "fresh_sign_in_required"
     assert sign_in(client, NEW_PASSWORD, staff_user.email).status_code == 200
 
 

@@ -14,7 +14,6 @@ import { PasswordField } from './PasswordField';
 import { SignInPage } from './SignInPage';
 import { savePassword } from '../../data/auth.repository';
 import { newPasswordSchema } from '../../domain/credentials';
-import { AUTH_MESSAGES } from '../authMessages';
 
 export function NewPasswordStep({ onDone }: { onDone: () => void }) {
   const isOnline = useIsOnline();
@@ -28,7 +27,11 @@ export function NewPasswordStep({ onDone }: { onDone: () => void }) {
       showToast('Password saved');
       onDone();
     },
-    onError: (error) => showServerErrors(form, error, AUTH_MESSAGES),
+    onError: (error) =>
+      showServerErrors(form, error, {
+        fresh_sign_in_required:
+          'That took a little too long. Tap “Not now”, then try again from your account.',
+      }),
   });
 
   return (

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
+import { hasErrorCode } from '@/api/errors';
 import type { StaffAccount } from '@/api/generated/types.gen';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -76,6 +77,14 @@ export function PasswordSheet({
         </VStack>
       )}
       <PasswordField control={form.control} name="newPassword" label="New password" isNew />
+      {hasErrorCode(save.error, 'fresh_sign_in_required') && (
+        <Button
+          label="Email me a code"
+          variant="tinted"
+          isBusy={sendResetLink.isPending}
+          onPress={sendResetLink.mutate}
+        />
+      )}
     </EditorSheet>
   );
 }

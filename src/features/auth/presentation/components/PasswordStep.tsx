@@ -7,9 +7,10 @@ import { useForm } from 'react-hook-form';
 import type { MagicLinkPurpose, PasswordCredentials } from '@/api/generated/types.gen';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
 import { FormError } from '@/components/ui/FormError';
 import { Notice } from '@/components/ui/Notice';
-import { VStack } from '@/components/ui/Stack';
+import { HStack, VStack } from '@/components/ui/Stack';
 import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
 import { showServerErrors } from '@/forms/serverErrors';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -99,16 +100,22 @@ export function PasswordStep({ defaultEmail, onLinkSent }: PasswordStepProps) {
           </VStack>
         </VStack>
         <FormError control={form.control} />
-        <VStack gap="sm">
+        <VStack gap="lg">
           <Button
             label="Sign in"
             isBusy={signIn.isPending}
             isDisabled={!isOnline}
             onPress={submitPassword}
           />
-          <AppText variant="caption" isCentered>
-            or, with no password
-          </AppText>
+          <HStack gap="md">
+            <VStack fills>
+              <Divider />
+            </VStack>
+            <AppText variant="caption">or</AppText>
+            <VStack fills>
+              <Divider />
+            </VStack>
+          </HStack>
           <Button
             label="Email me a link"
             icon={Mail}

@@ -9,7 +9,7 @@ import type { Dashboard } from '@/api/generated/types.gen';
 import { AppText } from '@/components/ui/AppText';
 import { PressableCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
-import { HStack, VStack } from '@/components/ui/Stack';
+import { HStack } from '@/components/ui/Stack';
 import { routes } from '@/navigation/routes';
 import { spacing } from '@/theme/metrics';
 
@@ -18,34 +18,34 @@ import { useStaffChurch } from '../hooks/useStaffChurch';
 
 // prettier-ignore
 const STATISTICS = [
-  { key: 'publishedPostCount', label: 'Published',      icon: Send,         tone: 'success', route: routes.staffPosts },
-  { key: 'scheduledPostCount', label: 'Scheduled',      icon: Clock,        tone: 'info',    route: routes.staffPosts },
-  { key: 'draftPostCount',     label: 'Drafts',         icon: FilePenLine,  tone: 'warning', route: routes.staffPosts },
-  { key: 'upcomingEventCount', label: 'Events to come', icon: CalendarDays, tone: 'link',    route: routes.staffEvents },
+  { key: 'publishedPostCount', label: 'Published posts', icon: Send,         tone: 'success', route: routes.staffPosts,  params: { status: 'published' } },
+  { key: 'scheduledPostCount', label: 'Scheduled posts', icon: Clock,        tone: 'info',    route: routes.staffPosts,  params: { status: 'scheduled' } },
+  { key: 'draftPostCount',     label: 'Drafts',          icon: FilePenLine,  tone: 'warning', route: routes.staffPosts,  params: { status: 'draft' } },
+  { key: 'upcomingEventCount', label: 'Upcoming events', icon: CalendarDays, tone: 'link',    route: routes.staffEvents, params: {} },
 ] as const;
 
 export function StatisticTiles({ dashboard }: { dashboard: Dashboard }) {
   const church = useStaffChurch();
   return (
     <TileGrid>
-      {STATISTICS.map(({ key, label, icon, tone, route }) => (
+      {STATISTICS.map(({ key, label, icon, tone, route, params }) => (
         <PressableCard
           key={key}
           label={`${label}: ${dashboard[key]}`}
           style={styles.tile}
-          onPress={() => router.push(route(church.id))}
+          onPress={() => router.push({ pathname: route(church.id), params })}
         >
-          <HStack gap="md">
+          <HStack gap="md" justify="space-between">
+            <AppText variant="number">{dashboard[key].toLocaleString()}</AppText>
             <IconTile icon={icon} tone={tone} />
-            <VStack fills>
-              <AppText variant="heroTitle">{dashboard[key].toLocaleString()}</AppText>
-              <AppText variant="caption">{label}</AppText>
-            </VStack>
           </HStack>
+          <AppText variant="caption">{label}</AppText>
         </PressableCard>
       ))}
     </TileGrid>
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, padding: spacing.md } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: spacing.xxs, paddingVertical: spacing.md },
+});

@@ -36,7 +36,7 @@ interface Tool {
 // prettier-ignore
 const TOOLS = {
   staffPosts:    { title: 'Posts',          description: 'News, alerts and drafts',       icon: Newspaper,    tone: 'accent' },
-  staffEvents:   { title: 'Events',         description: 'Services and what’s on',        icon: CalendarDays, tone: 'link' },
+  staffEvents:   { title: 'Events',         description: 'Services, meetings and more',   icon: CalendarDays, tone: 'link' },
   staffLists:    { title: 'Lists',          description: 'Groups that people can join',   icon: ListChecks,   tone: 'info' },
   staffLinks:    { title: 'Links',          description: 'Giving, rotas and websites',    icon: Link,         tone: 'success' },
   churchProfile: { title: 'Church profile', description: 'Logo, contact and times',       icon: Church,       tone: 'warning' },
