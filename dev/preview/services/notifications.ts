@@ -1,13 +1,12 @@
 import type {
   NotificationPermission,
   NotificationServices,
-  NotificationTarget,
   Notifier,
 } from '@/services/notifications';
 import { ServerPushGateway } from '@/services/push/ServerPushGateway';
 
 import { getPreviewOptions, recordDeviceCall } from '../controls';
-import { LAUNCH_TAP_KEY, NOTIFICATION_TAP_EVENT } from '../notificationControls';
+import { LAUNCH_TAP_KEY } from '../notificationControls';
 
 const PERMISSION_KEY = 'preview/notificationPermission';
 
@@ -41,11 +40,7 @@ const notifier: Notifier = {
     const launchTap = localStorage.getItem(LAUNCH_TAP_KEY);
     localStorage.removeItem(LAUNCH_TAP_KEY);
     if (launchTap) handler(JSON.parse(launchTap));
-
-    const controller = new AbortController();
-    const reportTap = (event: Event) => handler((event as CustomEvent<NotificationTarget>).detail);
-    window.addEventListener(NOTIFICATION_TAP_EVENT, reportTap, controller);
-    return () => controller.abort();
+    return () => {};
   },
 };
 

@@ -9,7 +9,7 @@ import {
 } from '@/features/sync/data/sync.repository';
 import type { ChurchCache } from '@/features/sync/domain/churchCache';
 
-export interface FollowedChurch {
+interface FollowedChurch {
   follow: ChurchFollow;
   cache: ChurchCache;
 }

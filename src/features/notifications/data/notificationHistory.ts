@@ -17,7 +17,7 @@ interface HistoryEntry {
 }
 
 /** By notification key. */
-export type NotificationHistory = Map<string, HistoryEntry>;
+type NotificationHistory = Map<string, HistoryEntry>;
 
 /** An unreadable history risks one duplicate; refusing to go on would lose every later alert. */
 async function loadHistory(): Promise<NotificationHistory> {
