@@ -46,6 +46,7 @@ def read_responses(client, factory, church, public_list, private_list):
             ("GET", posts_url, {"params": {"cursor": cursor}}),
             ("GET", posts_url, {"params": {"cursor": cursor, "listId": str(private_list.id)}}),
             ("GET", f"/posts/{post.id}", {}),
+            ("GET", f"/churches/{church.id}/calendar.ics", {}),
             ("GET", "/pushes", {}),
             ("POST", f"/lists/{private_list.id}/join", {"json": {"code": "WRONG123"}}),
             ("PUT", "/subscriptions", {"json": follow}),

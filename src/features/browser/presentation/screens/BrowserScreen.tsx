@@ -1,4 +1,5 @@
-import { Redirect, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { Redirect, useFocusEffect } from 'expo-router';
+import { type RouteProp, useRoute } from 'expo-router/react-navigation';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -18,8 +19,11 @@ import { getUrlTarget } from '../../domain/urls';
 import { BrowserHeader } from '../components/BrowserHeader';
 import { useUrlOpener } from '../hooks/useUrlOpener';
 
+type BrowserRoute = RouteProp<{ browser?: { url?: string; title?: string } }, 'browser'>;
+
 export function BrowserScreen() {
-  const { url = '', title = '' } = useLocalSearchParams<{ url?: string; title?: string }>();
+  // useLocalSearchParams would decode the values a second time, and turn a URL's %26 into &.
+  const { url = '', title = '' } = useRoute<BrowserRoute>().params ?? {};
   const { platform } = useServices().config;
   // A deep link can put any text in `url`.
   if (getUrlTarget(url, platform) !== 'inAppBrowser') return <Redirect href="/" />;

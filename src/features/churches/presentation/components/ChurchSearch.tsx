@@ -15,6 +15,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { routes } from '@/navigation/routes';
 import { spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeProvider';
 import { formatCount } from '@/utils/text';
 
 import { ChurchResultCard } from './ChurchResultCard';
@@ -35,6 +36,7 @@ interface ChurchSearchProps {
 }
 
 export function ChurchSearch({ introduction, ...headerProps }: ChurchSearchProps) {
+  const { isLargeText } = useTheme();
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
   const query = useChurchSearchQuery(text);
@@ -63,7 +65,7 @@ export function ChurchSearch({ introduction, ...headerProps }: ChurchSearchProps
     <SectionHeader icon={Church} title="Find your church" {...headerProps}>
       <SearchBox
         label="Search for a church"
-        placeholder="Name, town or postcode"
+        placeholder={isLargeText ? 'Name or town' : 'Name, town or postcode'}
         value={text}
         maxLength={MAX_SEARCH_LENGTH}
         readOnly={!isOnline}

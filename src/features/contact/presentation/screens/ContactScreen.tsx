@@ -13,8 +13,8 @@ export function ContactScreen() {
       {church && (
         <VStack gap="xxl">
           <ContactMethodsGroup church={church} />
-          <ServiceTimesGroup serviceTimes={church.serviceTimes} />
           <LocationGroup church={church} />
+          <ServiceTimesGroup serviceTimes={church.serviceTimes} />
         </VStack>
       )}
     </HomeTabList>

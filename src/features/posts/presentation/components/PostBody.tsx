@@ -88,6 +88,8 @@ function buildStyles({ colors, typography }: Theme, scale: number) {
       borderColor: colors.accent,
       backgroundColor: 'transparent',
     },
+    bullet_list: { marginVertical: spacing.xs },
+    ordered_list: { marginVertical: spacing.xs },
     list_item: { gap: spacing.sm, marginVertical: spacing.xxs },
     list_marker: { minWidth: fontSize, textAlign: 'center', color: colors.accent },
     list_content: { flex: 1 },

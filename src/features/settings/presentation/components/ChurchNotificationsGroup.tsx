@@ -73,6 +73,7 @@ export function ChurchNotificationsGroup({ follow }: { follow: ChurchFollow }) {
               icon={Newspaper}
               tone="neutral"
               title={list.name}
+              subtitle="Notify me about this list"
               spokenLabel={`Notifications for ${list.name}`}
               value={choice.pushEnabled}
               isDisabled={isDisabled || !input.notifyEnabled}

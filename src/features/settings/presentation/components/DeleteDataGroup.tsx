@@ -39,7 +39,7 @@ export function DeleteDataGroup() {
   return (
     <RowGroup
       heading="Privacy"
-      footnote={`You have no account. ${services.config.appName} knows this phone only by a random number.`}
+      footnote={`Reading needs no account. ${services.config.appName} knows this phone only by a random number.`}
     >
       <Row
         icon={Trash}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +11,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ChurchLogo } from '@/features/churches/presentation/components/ChurchLogo';
 import { isPostUnread } from '@/features/posts/domain/unread';
 import { useSyncedChurch } from '@/features/sync/presentation/hooks/useSyncedChurch';
-import { routes } from '@/navigation/routes';
 import { useReadMarksStore } from '@/store/readMarks';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -22,15 +20,16 @@ const LOGO_SIZE = 56;
 
 interface FollowedChurchCardProps {
   follow: ChurchFollow;
+  onOpen?: () => void;
   onShowOptions: () => void;
 }
 
 /** Syncs its church, so that the unread count is current. */
-export function FollowedChurchCard({ follow, onShowOptions }: FollowedChurchCardProps) {
+export function FollowedChurchCard({ follow, onOpen, onShowOptions }: FollowedChurchCardProps) {
   const { isLargeText } = useTheme();
   const { cache } = useSyncedChurch(follow.church.id);
   const readAtByPostId = useReadMarksStore((state) => state.readAtByPostId);
-  const { id, name, town, logoUrl, status } = cache?.church ?? follow.church;
+  const { name, town, logoUrl, status } = cache?.church ?? follow.church;
   const unreadPosts = cache?.posts.filter((post) => isPostUnread(post, follow, readAtByPostId));
   const unreadText = unreadPosts?.length ? `${unreadPosts.length} unread` : null;
   const hiddenText = status === 'hidden' ? 'No longer available' : null;
@@ -39,7 +38,7 @@ export function FollowedChurchCard({ follow, onShowOptions }: FollowedChurchCard
     <Card isFlush style={styles.card}>
       <Touchable
         label={joinParts([name, town, unreadText, hiddenText])}
-        onPress={() => router.push(routes.churchHome(id))}
+        onPress={onOpen}
         style={styles.target}
       >
         {!isLargeText && <ChurchLogo logoUrl={logoUrl} size={LOGO_SIZE} />}

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type PropsWithChildren, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -9,10 +9,12 @@ import { IconTile } from '@/components/ui/IconTile';
 import { VStack } from '@/components/ui/Stack';
 import { spacing } from '@/theme/metrics';
 
-interface SwipeToUnfollowProps extends PropsWithChildren {
+interface SwipeToUnfollowProps {
   isEnabled: boolean;
   /** The card stays open until the returned promise settles. */
   onSwipe: () => Promise<void>;
+  /** The card moves with the finger, so it must ignore the press that ends a swipe. */
+  renderCard: (isSwiping: boolean) => ReactNode;
 }
 
 function renderRightActions() {
@@ -23,17 +25,20 @@ function renderRightActions() {
   );
 }
 
-export function SwipeToUnfollow({ isEnabled, onSwipe, children }: SwipeToUnfollowProps) {
+export function SwipeToUnfollow({ isEnabled, onSwipe, renderCard }: SwipeToUnfollowProps) {
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <ReanimatedSwipeable
       ref={swipeable}
       enabled={isEnabled}
       containerStyle={styles.container}
       renderRightActions={renderRightActions}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => void onSwipe().then(() => swipeable.current?.close())}
     >
-      {children}
+      {renderCard(isSwiping)}
     </ReanimatedSwipeable>
   );
 }

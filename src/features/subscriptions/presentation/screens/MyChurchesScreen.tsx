@@ -37,6 +37,10 @@ function openSearch(): void {
   router.push(routes.search);
 }
 
+function openChurch(churchId: string): void {
+  router.push(routes.churchHome(churchId));
+}
+
 function MyChurches() {
   const { appName } = useServices().config;
   const isOnline = useIsOnline();
@@ -80,12 +84,14 @@ function MyChurches() {
             key={follow.church.id}
             isEnabled={isOnline}
             onSwipe={() => askToUnfollow(follow.church)}
-          >
-            <FollowedChurchCard
-              follow={follow}
-              onShowOptions={() => setSelectedChurch(follow.church)}
-            />
-          </SwipeToUnfollow>
+            renderCard={(isSwiping) => (
+              <FollowedChurchCard
+                follow={follow}
+                onOpen={isSwiping ? undefined : () => openChurch(follow.church.id)}
+                onShowOptions={() => setSelectedChurch(follow.church)}
+              />
+            )}
+          />
         ))}
       </VStack>
       <Button label="Follow another church" icon={Plus} variant="tinted" onPress={openSearch} />
