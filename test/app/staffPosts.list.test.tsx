@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildAttachment } from '@test/factories/attachments';
+import { buildStaffPost } from '@test/factories/staffPosts';
+import { StubError } from '@test/stubApi';
+
+import {
+  CREATE_ROUTE,
+  DELETE_ROUTE,
+  LIST_ROUTE,
+  pressControl,
+  renderPostList,
+  UPDATE_ROUTE,
+} from './staffPosts.support';
+
+const publishAt = '2027-01-10T09:00:00Z';
+
+test('filters by status, with a count on each chip', async () => {
+  const published = buildStaffPost({ id: 'post-2', title: 'Carols', status: 'published' });
+  await renderPostList({ posts: [buildStaffPost(), published] });
+
+  await pressControl('Published (1)', 'radio');
+
+  expect(await screen.findByText('Carols')).toBeOnTheScreen();
+  expect(screen.queryByText('Harvest supper')).not.toBeOnTheScreen();
+});
+
+test('loads the next page', async () => {
+  const olderPost = buildStaffPost({ id: 'post-0', title: 'Carols' });
+
+  await renderPostList({
+    handlers: {
+      [LIST_ROUTE]: ({ query }) =>
+        query.cursor
+          ? { items: [olderPost], nextCursor: null }
+          : { items: [buildStaffPost()], nextCursor: 'cursor-1' },
+    },
+  });
+
+  expect(await screen.findByText('Carols')).toBeOnTheScreen();
+});
+
+test.each([
+  ['published', 'Withdraw', 'Withdrawn'],
+  ['scheduled', 'Unschedule', 'Draft'],
+  ['withdrawn', 'Republish', 'Published'],
+] as const)('a %s post offers %s, after a confirmation', async (status, action, expectedBadge) => {
+  await renderPostList({ posts: [buildStaffPost({ status, publishAt })] });
+
+  await pressControl(`${action} Harvest supper`);
+  await pressControl(action);
+
+  expect(await screen.findByText(expectedBadge)).toBeOnTheScreen();
+});
+
+test('deletes the version of a draft that is on screen', async () => {
+  const { api } = await renderPostList({ posts: [buildStaffPost({ version: 3 })] });
+
+  await pressControl('Delete Harvest supper');
+  await pressControl('Delete');
+
+  expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+  expect(api.getRequests(DELETE_ROUTE)[0]?.query).toEqual({ version: '3' });
+});
+
+test('reports an action on a post that has changed', async () => {
+  await renderPostList({
+    posts: [buildStaffPost({ status: 'scheduled', publishAt })],
+    handlers: { [UPDATE_ROUTE]: () => new StubError(409, 'stale_version') },
+  });
+
+  await pressControl('Unschedule Harvest supper');
+  await pressControl('Unschedule');
+
+  expect(await screen.findByText(/This post has just changed/)).toBeOnTheScreen();
+});
+
+test('duplicates a sent post as an unpinned draft with no attachments', async () => {
+  const attachments = [buildAttachment()];
+  const post = buildStaffPost({ status: 'published', pinned: true, publishAt, attachments });
+  const { listBodies } = await renderPostList({ posts: [post] });
+
+  await pressControl('Duplicate Harvest supper');
+
+  expect(await screen.findByText(/Attachments are not copied/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('All are welcome.');
+  expect(listBodies(CREATE_ROUTE)).toMatchObject([{ status: 'draft', pinned: false }]);
+});
