@@ -28,7 +28,7 @@ test.each([
   ['heading', 'Intro\nNo|tices\nEnd', 'Intro\n## Notices|\nEnd'],
   ['heading', '## No|tices', 'Notices|'],
   ['bullets', '|', '- |'],
-  ['numbers', 'T|ea\n\nCa|ke', '1. Tea\n2. Cake|'],
+  ['bullets', 'T|ea\n\nCa|ke', '- Tea\n- Cake|'],
   ['bullets', '|1. Tea\n2. Cake|', '- Tea\n- Cake|'],
   ['quote', 'Rejoice|', '> Rejoice|'],
 ] as const)('%s turns %j into %j', (style, source, expected) => {

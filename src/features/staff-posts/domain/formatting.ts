@@ -8,17 +8,12 @@ export interface SelectedText {
   selection: TextSelection;
 }
 
-export type InlineStyle = 'bold' | 'italic';
-export type BlockStyle = 'heading' | 'bullets' | 'numbers' | 'quote';
+type InlineStyle = 'bold' | 'italic';
+type BlockStyle = 'heading' | 'bullets' | 'quote';
 
 const ASTERISK_COUNTS: Record<InlineStyle, number> = { bold: 2, italic: 1 };
 
-const BLOCK_PREFIXES: Record<BlockStyle, { pattern: RegExp; build: (index: number) => string }> = {
-  heading: { pattern: /^#+ /, build: () => '## ' },
-  bullets: { pattern: /^[-*] /, build: () => '- ' },
-  numbers: { pattern: /^\d+\. /, build: (index) => `${index + 1}. ` },
-  quote: { pattern: /^> /, build: () => '> ' },
-};
+const BLOCK_PREFIXES: Record<BlockStyle, string> = { heading: '## ', bullets: '- ', quote: '> ' };
 const ANY_BLOCK_PREFIX = /^(#+|[-*>]|\d+\.) /;
 
 // Captures a line's indent and block prefix, its opening asterisks, its words, and the rest.
@@ -40,7 +35,7 @@ function replaceRange(text: string, range: TextSelection, replacement: string): 
   };
 }
 
-function placeCursor({ text, selection }: SelectedText, offsetFromEnd = 0): SelectedText {
+function collapseSelection({ text, selection }: SelectedText, offsetFromEnd = 0): SelectedText {
   const index = selection.end - offsetFromEnd;
   return { text, selection: { start: index, end: index } };
 }
@@ -64,28 +59,28 @@ export function toggleInlineStyle(source: SelectedText, style: InlineStyle): Sel
 
   if (selectedText === marker + marker) return replaceRange(source.text, range, '');
   if (selectedText === '') {
-    return placeCursor(replaceRange(source.text, range, marker + marker), marker.length);
+    return collapseSelection(replaceRange(source.text, range, marker + marker), marker.length);
   }
   const lines = selectedText.split('\n').map((line) => toggleAsterisks(line, style));
   const result = replaceRange(source.text, range, lines.join('\n'));
-  return isCursor ? placeCursor(result) : result;
+  return isCursor ? collapseSelection(result) : result;
 }
 
 /** Styles each line that the selection touches, or unstyles them if all have `style`. */
 export function toggleBlockStyle(source: SelectedText, style: BlockStyle): SelectedText {
-  const { pattern, build } = BLOCK_PREFIXES[style];
+  const prefix = BLOCK_PREFIXES[style];
   const range = expandSelection(source, /[^\n]/);
   const lines = source.text.slice(range.start, range.end).split('\n');
   const filledLines = lines.length > 1 ? lines.filter((line) => line.trim() !== '') : lines;
 
-  if (filledLines.every((line) => pattern.test(line))) {
-    const plainText = lines.map((line) => line.replace(pattern, '')).join('\n');
-    return placeCursor(replaceRange(source.text, range, plainText));
+  if (filledLines.every((line) => line.startsWith(prefix))) {
+    const plainText = lines.map((line) => line.replace(ANY_BLOCK_PREFIX, '')).join('\n');
+    return collapseSelection(replaceRange(source.text, range, plainText));
   }
   const styledText = filledLines
-    .map((line, index) => build(index) + line.replace(ANY_BLOCK_PREFIX, ''))
+    .map((line) => prefix + line.replace(ANY_BLOCK_PREFIX, ''))
     .join('\n');
-  return placeCursor(replaceRange(source.text, range, styledText));
+  return collapseSelection(replaceRange(source.text, range, styledText));
 }
 
 export function getSelectedText({ text, selection }: SelectedText): string {
@@ -96,7 +91,7 @@ export function getSelectedText({ text, selection }: SelectedText): string {
 export function insertLink(source: SelectedText, label: string, url: string): SelectedText {
   const escapedLabel = (label || url).replace(/[[\]\\]/g, '\\$&');
   const escapedUrl = url.replace(/[()\\]/g, '\\$&');
-  return placeCursor(
+  return collapseSelection(
     replaceRange(source.text, source.selection, `[${escapedLabel}](${escapedUrl})`),
   );
 }

@@ -14,8 +14,8 @@ import type { Uploads } from '../hooks/useUploads';
 
 const FIELD_NAMES = [
   ['title', 'title'],
-  ['body', 'message'],
   ['listIds', 'lists'],
+  ['body', 'message'],
   ['pushText', 'notification text'],
   ['publishAt', 'date and time'],
 ] as const;

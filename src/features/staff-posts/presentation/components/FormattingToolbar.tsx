@@ -4,7 +4,6 @@ import Heading from 'lucide-react-native/icons/heading';
 import Italic from 'lucide-react-native/icons/italic';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Quote from 'lucide-react-native/icons/quote';
 import { memo, useState } from 'react';
 
@@ -33,7 +32,6 @@ const TOOLS: Tool[] = [
   { label: 'Italic', icon: Italic, format: (source) => toggleInlineStyle(source, 'italic') },
   { label: 'Heading', icon: Heading, format: (source) => toggleBlockStyle(source, 'heading') },
   { label: 'Bullet points', icon: List, format: (source) => toggleBlockStyle(source, 'bullets') },
-  { label: 'Numbers', icon: ListOrdered, format: (source) => toggleBlockStyle(source, 'numbers') },
   { label: 'Quotation', icon: Quote, format: (source) => toggleBlockStyle(source, 'quote') },
 ];
 
@@ -48,7 +46,7 @@ export const FormattingToolbar = memo(function FormattingToolbar(props: Formatti
   const [linkSource, setLinkSource] = useState<SelectedText | null>(null);
 
   return (
-    <HStack role="toolbar" aria-label="Formatting" wraps justify="space-around" style={styles.bar}>
+    <HStack role="toolbar" aria-label="Formatting" justify="space-around" style={styles.bar}>
       {TOOLS.map(({ label, icon, format }) => (
         <RoundButton
           key={label}

@@ -7,6 +7,7 @@ import type { PostStatus } from '@/api/generated/types.gen';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { VStack } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 
 import { AttachmentsField } from './AttachmentsField';
@@ -59,17 +60,20 @@ export function PostEditor({ opened, header }: { opened: OpenedEdit; header: Rea
         <Notice tone="success" message="We kept what you were writing, so you can carry on." />
       )}
       {statusNotice && <Notice message={statusNotice} />}
+      {/* A change that is made during a save would be lost when the editor closes. */}
+      <VStack gap="xxl" style={{ pointerEvents: save.pendingStatus ? 'none' : 'auto' }}>
       <TextField
         control={control}
         name="title"
         label="Title"
         characterLimit={CHARACTER_LIMITS.title}
       />
+      <PostListsField control={control} isNewPost={edit.basePost === null} />
       <BodyField control={control} />
       <AttachmentsField post={latestPost} uploads={uploads} />
-      <PostListsField control={control} isNewPost={edit.basePost === null} />
       <PostOptions control={control} canPush={!isReleased(status)} />
       {!isReleased(status) && <ScheduleField control={control} />}
+      </VStack>
       {save.conflictingPost && (
         <ConflictSheet
           theirPost={save.conflictingPost}

@@ -3,7 +3,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import { type Control, useController, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { VStack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -44,16 +44,16 @@ export function PostOptions({ control, canPush }: PostOptionsProps) {
         />
       )}
       {isPushTextVisible && (
-        <VStack gap="sm" style={styles.pushText}>
+        <VStack gap="md" style={styles.pushText}>
           <TextField
             control={control}
             name="pushText"
             label="Notification text"
-            placeholder="Leave empty to use the title"
+            helper="Leave this empty to use the title."
             isOptional
             characterLimit={CHARACTER_LIMITS.pushText}
           />
-          <AppText variant="caption">{CLOSED_PHONE_NOTE}</AppText>
+          <Notice tone="neutral" message={CLOSED_PHONE_NOTE} />
         </VStack>
       )}
     </RowGroup>

@@ -62,7 +62,7 @@ export function StaffPostCard({ post, listNames, timeText, actions }: StaffPostC
         <PushDeliveryStatus key={post.id} post={post} />
         <Divider />
       </VStack>
-      <HStack wraps justify="space-between" style={styles.buttons}>
+      <HStack wraps style={styles.buttons}>
         <Button {...buildButtonProps('Edit')} onPress={openEditor} />
         <Button
           {...buildButtonProps('Duplicate')}
@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.xs },
   summary: { gap: spacing.sm },
   details: { columnGap: spacing.md, rowGap: spacing.xs },
-  buttons: { columnGap: spacing.lg },
+  buttons: { columnGap: spacing.xxl, marginLeft: -spacing.xs },
 });

@@ -34,7 +34,7 @@ export function useEditorExit(
     if (edit.basePost || !edit.mayExistOnServer) return;
     deleteDraftIfEmpty(edit).then(
       () => invalidateStaffChurch(edit.churchId),
-      () => showToast('We couldn’t connect, so a draft may be left in Posts.', 'danger'),
+      () => showToast('An untitled draft may be left. You can delete it in Posts.', 'danger'),
     );
   }
 

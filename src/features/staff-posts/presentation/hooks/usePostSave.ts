@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { hasErrorCode } from '@/api/errors';
 import type { PostStatus, StaffPost } from '@/api/generated/types.gen';
@@ -72,6 +73,7 @@ export function usePostSave(options: PostSaveOptions): PostSave {
 
   /** Resolves to null if the user cancels, or has a conflict to settle. */
   async function sendSave({ values, basePost }: SaveVariables): Promise<StaffPost | null> {
+    Keyboard.dismiss();
     const queuesPush = values.sendPush && values.status !== 'draft' && !wasReleased;
     if (queuesPush && !(await confirmPush(edit.churchId, values))) return null;
 

@@ -24,7 +24,7 @@ export function PostEditorScreen() {
     queryKey: ['postEdit', useId()],
     queryFn: () => openPostEdit(owner, postId, timeZone),
     networkMode: 'always',
-    staleTime: 'static',
+    staleTime: Infinity,
     gcTime: 0,
     retry: false,
     refetchOnReconnect: true,

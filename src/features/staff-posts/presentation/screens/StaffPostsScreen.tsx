@@ -10,6 +10,8 @@ import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { DetailHeader } from '@/components/ui/Headers';
+import { Notice } from '@/components/ui/Notice';
+import { CLOSED_PHONE_NOTE } from '@/features/notifications/domain/pushDelivery';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
@@ -86,6 +88,7 @@ export function StaffPostsScreen() {
             />
             <UnsentPostsGroup unsentPosts={unsentPosts} />
             <StatusFilter counts={countsQuery.data} value={status} onChange={setStatus} />
+            {status === 'published' && <Notice tone="neutral" message={CLOSED_PHONE_NOTE} />}
           </VStack>
         }
         ListEmptyComponent={
