@@ -63,7 +63,9 @@ test('selects the list of a church that has only one', async () => {
 });
 
 test('retries a failed save with the same text and post ID', async () => {
-  const { listBodies } = await renderEditor({ handlers: { [CREATE_ROUTE]: () => NETWORK_FAILURE } });
+  const { listBodies } = await renderEditor({
+    handlers: { [CREATE_ROUTE]: () => NETWORK_FAILURE },
+  });
   await fillNewPost();
   await pressControl('Save draft');
   await screen.findByText(/We couldn’t connect/);

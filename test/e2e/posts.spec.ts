@@ -106,7 +106,9 @@ test('acceptance check 5: a post scheduled 10 minutes ahead waits, then shows an
   const reader = await openReader(['General']);
   const { staffUser } = await backend.signIn(church);
   const timeZone = staffUser.churches[0]?.timeZone ?? '';
-  const [date = '', time = ''] = convertToWallClock(addMinutes(new Date(), 10), timeZone).split('T');
+  const [date = '', time = ''] = convertToWallClock(addMinutes(new Date(), 10), timeZone).split(
+    'T',
+  );
 
   await writePost(editor, 'Evensong tonight', 'General');
   await editor.getByRole('radio', { name: 'Later' }).click();
@@ -165,7 +167,11 @@ test('a second tap on Publish after a lost response makes one post and one push'
   await expectNotifications(reader, ['Harvst supper', 'Rehearsal']);
 });
 
-test('text and a photo survive a restart, and publish as one post', async ({ backend, church, editor }) => {
+test('text and a photo survive a restart, and publish as one post', async ({
+  backend,
+  church,
+  editor,
+}) => {
   await writePost(editor, 'Flower festival', 'General');
   await getTextbox(editor, 'Message').pressSequentially('Come ');
   await getButton(editor, 'Bold').click();

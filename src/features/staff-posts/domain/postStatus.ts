@@ -20,7 +20,9 @@ export function formatPostTitle({ title }: { title: string }): string {
 export function formatPostTime(post: StaffPost, timeZone: string, now: Date): string {
   if (post.status === 'scheduled' && post.publishAt) {
     const date = formatInstant(post.publishAt, 'weekdayAndShortDate', timeZone);
-    return `${date} at ${formatInstant(post.publishAt, 'time', timeZone)}`;
+    const time = formatInstant(post.publishAt, 'time', timeZone);
+    const isPhoneTime = time === formatInstant(post.publishAt, 'time');
+    return `${date} at ${time}${isPhoneTime ? '' : ' church time'}`;
   }
   if (post.status === 'published' && post.publishAt) return formatTimeAgo(post.publishAt, now);
   return formatTimeAgo(post.updatedAt, now);

@@ -1,6 +1,7 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 
 import type { StaffPost } from '@/api/generated/types.gen';
+import { MAX_UPLOAD_BYTES } from '@/api/uploads';
 import { Field } from '@/components/ui/Field';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { UploadArea } from '@/components/ui/UploadArea';
@@ -9,6 +10,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/services/ServicesContext';
 import { askChoice } from '@/store/dialog';
 import { showToast } from '@/store/toast';
+import { formatFileSize } from '@/utils/fileSize';
 
 import { AttachmentRow } from './AttachmentRow';
 import { UploadRow } from './UploadRow';
@@ -82,7 +84,7 @@ export function AttachmentsField({ post, uploads }: AttachmentsFieldProps) {
       {freeSlotCount > 0 && (
         <UploadArea
           label="Add a PDF or photo"
-          hint="PDF, JPEG or PNG, up to 20 MB each"
+          hint={`PDF, JPEG or PNG, up to ${formatFileSize(MAX_UPLOAD_BYTES)} each`}
           icon={Paperclip}
           isDisabled={!isOnline}
           onPress={() =>

@@ -26,7 +26,9 @@ export function BodyField({ control }: { control: Control<PostFormValues> }) {
   return (
     <Field
       label={LABEL}
-      helper={isPreviewing ? undefined : 'Marks like ** turn into formatting. Readers won’t see them.'}
+      helper={
+        isPreviewing ? undefined : 'Marks like ** turn into formatting. Readers won’t see them.'
+      }
       error={error?.message}
       counter={{ count: value.length, limit: CHARACTER_LIMITS.body }}
     >

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import Copy from 'lucide-react-native/icons/copy';
-import Replace from 'lucide-react-native/icons/replace';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
@@ -47,8 +47,8 @@ export function ConflictSheet(props: ConflictSheetProps) {
   }
 
   return (
-    <Sheet title="Someone else changed this post" onClose={onClose}>
-      <AppText>They saved it while you were editing. Nothing has been lost yet.</AppText>
+    <Sheet title="This post has changed" onClose={onClose}>
+      <AppText>Someone else saved it while you were editing. Which version do you want?</AppText>
       {copy.error && <Notice tone="danger" message={describeError(copy.error)} />}
       <RowGroup>
         <Row
@@ -59,7 +59,7 @@ export function ConflictSheet(props: ConflictSheetProps) {
           onPress={() => copy.mutate(undefined, { onSuccess: resolveConflict })}
         />
         <Row
-          icon={Replace}
+          icon={PencilLine}
           tone="warning"
           title="Use mine"
           subtitle={

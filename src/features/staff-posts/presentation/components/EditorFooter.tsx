@@ -37,7 +37,7 @@ function listSaveButtons(status: PostStatus, isScheduled: boolean): [string, Pos
 
 function describeUploads({ items }: Uploads): string | undefined {
   if (items.some((upload) => upload.error)) {
-    return 'A file didn’t upload. Try it again, or remove it.';
+    return 'A file didn’t upload. Please check Attachments.';
   }
   return items.length > 0 ? 'Waiting for your files to upload…' : undefined;
 }

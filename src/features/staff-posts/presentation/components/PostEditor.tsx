@@ -61,18 +61,18 @@ export function PostEditor({ opened, header }: { opened: OpenedEdit; header: Rea
       )}
       {statusNotice && <Notice message={statusNotice} />}
       {/* A change that is made during a save would be lost when the editor closes. */}
-      <VStack gap="xxl" style={{ pointerEvents: save.pendingStatus ? 'none' : 'auto' }}>
-      <TextField
-        control={control}
-        name="title"
-        label="Title"
-        characterLimit={CHARACTER_LIMITS.title}
-      />
-      <PostListsField control={control} isNewPost={edit.basePost === null} />
-      <BodyField control={control} />
-      <AttachmentsField post={latestPost} uploads={uploads} />
-      <PostOptions control={control} canPush={!isReleased(status)} />
-      {!isReleased(status) && <ScheduleField control={control} />}
+      <VStack gap="xxl" collapsable={false} style={{ pointerEvents: save.pendingStatus ? 'none' : 'auto' }}>
+        <TextField
+          control={control}
+          name="title"
+          label="Title"
+          characterLimit={CHARACTER_LIMITS.title}
+        />
+        <PostListsField control={control} isNewPost={edit.basePost === null} />
+        <BodyField control={control} />
+        <AttachmentsField post={latestPost} uploads={uploads} />
+        <PostOptions control={control} canPush={!isReleased(status)} />
+        {!isReleased(status) && <ScheduleField control={control} />}
       </VStack>
       {save.conflictingPost && (
         <ConflictSheet

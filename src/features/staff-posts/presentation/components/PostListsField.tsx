@@ -7,6 +7,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { TargetListsField } from '@/features/lists/presentation/components/TargetListsField';
 import { useStaffListsQuery } from '@/features/lists/presentation/hooks/useStaffListsQuery';
 import { useStaffChurch } from '@/features/staff/presentation/hooks/useStaffChurch';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import type { PostFormValues } from '../../domain/postForm';
 
@@ -18,6 +19,7 @@ interface PostListsFieldProps {
 }
 
 export function PostListsField({ control, isNewPost }: PostListsFieldProps) {
+  const isOnline = useIsOnline();
   const listsQuery = useStaffListsQuery(useStaffChurch().id);
   const lists = listsQuery.data;
   const {
@@ -31,6 +33,9 @@ export function PostListsField({ control, isNewPost }: PostListsFieldProps) {
     if (onlyListId) onChange([onlyListId]);
   }, [onlyListId, onChange]);
 
+  if (!lists && !isOnline) {
+    return <Field label={LABEL} helper="Your lists will appear when you’re back online." />;
+  }
   if (!lists) {
     return (
       <Field label={LABEL} error={error?.message}>

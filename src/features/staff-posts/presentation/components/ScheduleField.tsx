@@ -42,7 +42,7 @@ export function ScheduleField({ control }: { control: Control<PostFormValues> })
             label="Time"
             mode="time"
             value={time}
-            helper={`The time at your church (${timeZone}).`}
+            helper={`The time at your church (${timeZone.replaceAll('_', ' ')}).`}
             error={fieldState.error?.message}
             onChange={(newTime) => publishAt.onChange(`${date}T${newTime}`)}
           />

@@ -1,4 +1,5 @@
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { useCallback, useSyncExternalStore } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 
 import { invalidateStaffChurch } from '@/features/staff/data/staffQueries';
 import { useStaffChurch } from '@/features/staff/presentation/hooks/useStaffChurch';
@@ -24,10 +25,12 @@ export function useEditorExit(
 ): () => void {
   const { timeZone } = useStaffChurch();
   const stopAutosave = useAutosave(form, edit);
-  const hasChanges = useWatch({
-    control: form.control,
-    compute: (values) => hasUnsentChanges(edit, values, timeZone),
-  });
+  const { subscribe, getValues } = form;
+  // Unlike `useWatch`, this re-renders only when the answer changes, and also follows `edit`.
+  const hasChanges = useSyncExternalStore(
+    useCallback((callback) => subscribe({ formState: { values: true }, callback }), [subscribe]),
+    () => hasUnsentChanges(edit, getValues(), timeZone),
+  );
 
   function discardEdit(): void {
     stopAutosave();
