@@ -25,6 +25,15 @@ test('filters by status, with a count on each chip', async () => {
   expect(screen.queryByText('Harvest supper')).not.toBeOnTheScreen();
 });
 
+test.each([
+  ['scheduled', 'Nothing scheduled'],
+  ['unknown', 'No posts yet'],
+])('opens with ?status=%s on "%s"', async (status, expectedTitle) => {
+  await renderPostList({ queryString: `?status=${status}` });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
 test('loads the next page', async () => {
   const olderPost = buildStaffPost({ id: 'post-0', title: 'Carols' });
 

@@ -15,14 +15,18 @@ export const UPDATE_ROUTE = `PUT ${BASE_PATH}/posts/*`;
 export const DELETE_ROUTE = `DELETE ${BASE_PATH}/posts/*`;
 export const LISTS_ROUTE = `GET ${BASE_PATH}/lists`;
 
-type RenderOptions = NonNullable<Parameters<typeof renderApp>[1]> & { posts?: StaffPost[] };
+type RenderOptions = NonNullable<Parameters<typeof renderApp>[1]> & {
+  posts?: StaffPost[];
+  queryString?: string;
+};
 
 function getPostId({ path }: StubRequest): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 
 /** Opens the post list. The stubbed server keeps its posts in `postsById`. */
-export async function renderPostList({ posts = [], handlers, ...options }: RenderOptions = {}) {
+export async function renderPostList(renderOptions: RenderOptions = {}) {
+  const { posts = [], queryString = '', handlers, ...options } = renderOptions;
   const postsById = new Map(posts.map((post) => [post.id, post]));
   const listPosts = (status?: string) =>
     [...postsById.values()].filter((post) => !status || post.status === status);
@@ -33,7 +37,7 @@ export async function renderPostList({ posts = [], handlers, ...options }: Rende
     return post;
   }
 
-  const app = await renderApp(routes.staffPosts(CHURCH_ID), {
+  const app = await renderApp(routes.staffPosts(CHURCH_ID) + queryString, {
     staffSession: buildStaffSession(),
     handlers: {
       [LIST_ROUTE]: ({ query }) => ({ items: listPosts(query.status), nextCursor: null }),

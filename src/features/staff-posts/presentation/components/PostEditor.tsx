@@ -61,7 +61,11 @@ export function PostEditor({ opened, header }: { opened: OpenedEdit; header: Rea
       )}
       {statusNotice && <Notice message={statusNotice} />}
       {/* A change that is made during a save would be lost when the editor closes. */}
-      <VStack gap="xxl" collapsable={false} style={{ pointerEvents: save.pendingStatus ? 'none' : 'auto' }}>
+      <VStack
+        gap="xxl"
+        collapsable={false}
+        style={{ pointerEvents: save.pendingStatus ? 'none' : 'auto' }}
+      >
         <TextField
           control={control}
           name="title"

@@ -1,10 +1,11 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PostStatusSchema } from '@/api/generated/schemas.gen';
 import type { PostStatus } from '@/api/generated/types.gen';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/CardList';
@@ -48,7 +49,10 @@ const EMPTY_STATES: Record<PostStatus | 'all', { title: string; message: string 
 export function StaffPostsScreen() {
   const church = useStaffChurch();
   const now = useNow();
-  const [status, setStatus] = useState<PostStatus>();
+  const params = useLocalSearchParams<{ status?: string }>();
+  const [status, setStatus] = useState(
+    PostStatusSchema.enum.find((name) => name === params.status),
+  );
   const postsQuery = useInfiniteQuery(buildStaffPostsQuery(church.id, status));
   const countsQuery = useQuery(buildPostCountsQuery(church.id));
   const { data: unsentPosts = [] } = useQuery(buildUnsentPostsQuery(useEditOwner()));
