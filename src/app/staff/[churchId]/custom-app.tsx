@@ -1,0 +1,1 @@
+export { CustomAppScreen as default } from '@/features/custom-app/presentation/screens/CustomAppScreen';
