@@ -72,7 +72,9 @@ test('keeps the message when sending fails', async () => {
 });
 
 test('shows the reason for a rejection and offers to ask again', async () => {
-  await renderCustomApp(buildRequest({ status: 'rejected', rejectionReason: 'The name is taken.' }));
+  await renderCustomApp(
+    buildRequest({ status: 'rejected', rejectionReason: 'The name is taken.' }),
+  );
 
   expect(await screen.findByText('The name is taken.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Ask again' })).toBeEnabled();

@@ -25,7 +25,7 @@ PROBLEM_MESSAGES = {
     "greater_than_equal": "Enter a number from {ge:g} upwards.",
     "less_than_equal": "Enter a number up to {le:g}.",
     "incomplete_coordinates": "Fill in both latitude and longitude, or neither.",
-    "string_pattern_mismatch": "Use 3 to 40 lower-case letters, digits or hyphens, letter first.",
+    "string_pattern_mismatch": "Use 3 to 40 lower-case letters and digits, starting with a letter.",
     "reserved_link_scheme": "Phones already use this scheme. Choose another.",
 }
 FIELD_MESSAGES = {

@@ -21,7 +21,7 @@ def check_link_scheme(value: str) -> str:
 
 
 LinkScheme = Annotated[
-    str, Field(pattern=r"^[a-z][a-z0-9.-]{2,39}$"), AfterValidator(check_link_scheme)
+    str, Field(pattern=r"^[a-z][a-z0-9]{2,39}$"), AfterValidator(check_link_scheme)
 ]
 
 

@@ -84,6 +84,8 @@ def import_church_file(
         csv_file = open_csv_file(file)
         if "country" not in csv_file.header.column_indexes and country is None:
             raise InvalidFileError("The header has no country column. Add one, or pass --country.")
+        if csv_file.encoding == "cp1252":
+            click.echo("The file is not UTF-8, so it is read as Windows-1252.", err=True)
         if ignored_headings := csv_file.header.list_ignored_headings():
             click.echo(f"Ignored columns: {', '.join(ignored_headings)}", err=True)
         run_import = partial(

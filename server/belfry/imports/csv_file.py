@@ -1,6 +1,7 @@
 """Reads the rows of a CSV file as spreadsheets save it, without holding them in memory."""
 
 import csv
+import math
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import islice
@@ -13,6 +14,8 @@ from belfry.imports.header import Header, find_header
 
 MAX_ROW_COUNT = 500_000
 MAX_FILE_BYTES = 256 * 1024 * 1024
+SAMPLE_BYTES = 1024 * 1024
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # The signatures of ZIP (.xlsx, .ods, .numbers) and OLE (.xls) files.
 WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 SAVE_AS_CSV_ADVICE = 'In the spreadsheet, choose File > Save As > "CSV UTF-8", and import that.'
@@ -35,18 +38,33 @@ class CsvFile:
         return read_rows(self.path, self.encoding, self.header)
 
 
-def detect_encoding(path: Path) -> str:
+def check_file_is_supported(path: Path) -> None:
     if path.stat().st_size > MAX_FILE_BYTES:
         raise InvalidFileError(f"The file exceeds MAX_FILE_BYTES={MAX_FILE_BYTES}. Split it.")
-    data = path.read_bytes()
-    if data.startswith(WORKBOOK_SIGNATURES):
-        raise InvalidFileError(f"The file is a workbook, not CSV. {SAVE_AS_CSV_ADVICE}")
-    match = charset_normalizer.from_bytes(data, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
-    if match is None:
+    with path.open("rb") as file:
+        if file.peek().startswith(WORKBOOK_SIGNATURES):
+            raise InvalidFileError(f"The file is a workbook, not CSV. {SAVE_AS_CSV_ADVICE}")
+
+
+def read_encoding_sample(path: Path) -> bytes:
+    """Return the first block of lines that is not ASCII. A whole file would need 4 × its size."""
+    with path.open("rb") as file:
+        blocks = iter(lambda: b"".join(file.readlines(SAMPLE_BYTES)), b"")
+        sample = next((block for block in blocks if not block.isascii()), b"")
+    # In UTF-16, the block can end between the two bytes of a line break.
+    return sample + bytes(len(sample) % 2)
+
+
+def detect_encoding(path: Path) -> str:
+    matches = charset_normalizer.from_bytes(
+        read_encoding_sample(path), cp_isolation=ENCODINGS, threshold=math.inf
+    )
+    if not matches:
         raise InvalidFileError(
             f"The file is not UTF-8, UTF-16 or Windows-1252 text. {SAVE_AS_CSV_ADVICE}"
         )
-    return match.encoding
+    # `matches.best()` ranks by how text looks, and can prefer Windows-1252 to valid UTF-8.
+    return min((match.encoding for match in matches), key=ENCODINGS.index)
 
 
 def read_rows(path: Path, encoding: str, header: Header) -> Iterator[CsvRow]:
@@ -71,6 +89,7 @@ def read_rows(path: Path, encoding: str, header: Header) -> Iterator[CsvRow]:
 
 
 def open_csv_file(path: Path) -> CsvFile:
+    check_file_is_supported(path)
     encoding = detect_encoding(path)
     try:
         with path.open(encoding=encoding, newline="") as file:

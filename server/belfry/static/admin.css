@@ -178,6 +178,7 @@ blockquote {
 }
 
 code {
+  display: inline-block;
   padding: 2px 6px;
   border-radius: 8px;
   background: var(--surface-muted);

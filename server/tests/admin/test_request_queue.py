@@ -21,6 +21,16 @@ def test_queue_shows_similar_churches_of_the_same_town(operator, factory):
     assert "St John’s" not in text
 
 
+def test_request_without_a_searchable_word_matches_no_church(operator, factory):
+    create_church_request(factory, church_name="?!", town="%")
+    factory.create_church()
+
+    text = operator.read_page("/admin/requests")
+
+    assert "?!" in text
+    assert "St Anne’s" not in text
+
+
 def test_requester_text_is_escaped(operator, factory, client):
     request = create_church_request(factory, church_name='"><script>', message="<script>")
 

@@ -93,6 +93,23 @@ def test_spreadsheet_export_is_read(import_file, list_values, encoding, delimite
     ]
 
 
+@pytest.mark.parametrize("name", ["사랑의교회", "Храм Покрова", "Grace \N{MINUS SIGN}4", "Ï’é"])
+def test_valid_utf8_is_never_read_as_another_encoding(import_file, list_values, name):
+    import_file(f"{HEADER}{name},Ripon,GB\n")
+
+    assert list_values("name") == [(name,)]
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-16", "cp1252"])
+def test_accent_late_in_a_large_file_is_decoded(import_file, list_values, monkeypatch, encoding):
+    monkeypatch.setattr(csv_file, "SAMPLE_BYTES", 100)
+    content = HEADER + "Grace,Ripon,GB\n" * 20 + "San José,Ripon,GB\n"
+
+    import_file(content.encode(encoding))
+
+    assert list_values("name") == [("Grace",), ("San José",)]
+
+
 def test_country_is_a_code_or_a_name(import_file, list_values):
     countries = ["ie", "FRA", "The Netherlands", "U.K.", "NA"]
 

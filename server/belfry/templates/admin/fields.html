@@ -87,7 +87,7 @@
     {{ render_input("town", "Town") }}
     {{ render_input("postcode", "Postcode", is_optional=true) }}
     {{ render_select("country", "Country", country_options, "Choose a country") }}
-    {{ render_select("time_zone", "Time zone", time_zone_options, "The country’s only time zone") }}
+    {{ render_select("time_zone", "Time zone", time_zone_options, "Automatic, if the country has only one") }}
     {{ render_input("phone", "Phone", "tel", is_optional=true) }}
     {{ render_input("email", "Church email", "email", is_optional=true) }}
     {{ render_input("website", "Website", "url", is_optional=true) }}

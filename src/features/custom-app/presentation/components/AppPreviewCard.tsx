@@ -16,8 +16,8 @@ export function AppPreviewCard({ appName }: { appName: string }) {
           {appName.trim() || 'Your app'}
         </AppText>
         <AppText isCentered>
-          An app with your church’s own name and icon. It opens straight to your news, with no
-          searching, and you publish just as you do now.
+          An app with your church’s own name and icon. It opens straight to your news, and you
+          publish just as you do now.
         </AppText>
       </VStack>
     </Card>
