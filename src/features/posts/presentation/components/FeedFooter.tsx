@@ -7,7 +7,7 @@ import { spacing } from '@/theme/metrics';
 
 import type { Feed } from '../hooks/useFeed';
 
-export function FeedFooter({ feed }: { feed: Feed }) {
+export function FeedFooter({ feed }: { feed: Omit<Feed, 'posts'> }) {
   const isOnline = useIsOnline();
   if (!feed.hasOlderPosts) return null;
 
