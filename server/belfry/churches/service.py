@@ -1,7 +1,8 @@
 from collections.abc import Collection
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, exists, select, update
+from sqlalchemy import Row, bindparam, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from belfry.churches.fields import ChurchFields
@@ -39,17 +40,23 @@ def check_church_is_active(church_id: UUID, status: ChurchStatus) -> None:
         raise GoneError(f"Church church_id={church_id} is hidden", code="church_hidden")
 
 
-async def get_church_detail(
-    connection: AsyncConnection, church_id: UUID, visible_list_ids: Collection[UUID]
+def build_church_detail(
+    row: Row[*tuple[Any, ...]], visible_list_ids: Collection[UUID]
 ) -> ChurchDetail:
     """Omit the description of each private list that is not in `visible_list_ids`."""
-    row = (await connection.execute(SELECT_CHURCH_DETAIL, {"church_id": church_id})).one()
     church = ChurchDetail.model_validate(row._asdict())
     for church_list in church.lists:
         is_private = church_list.visibility == ListVisibility.PRIVATE
         if is_private and church_list.id not in visible_list_ids:
             church_list.description = None
     return church
+
+
+async def get_church_detail(
+    connection: AsyncConnection, church_id: UUID, visible_list_ids: Collection[UUID]
+) -> ChurchDetail:
+    rows = await connection.execute(SELECT_CHURCH_DETAIL, {"church_id": church_id})
+    return build_church_detail(rows.one(), visible_list_ids)
 
 
 async def get_active_church(session: AsyncSession, church_id: UUID) -> Church:

@@ -70,7 +70,11 @@ class Database:
         self.write_engine = create_async_engine(driver_url, pool_pre_ping=True, **pool_options)
         # Readers' queries need no transaction; autocommit saves the BEGIN and ROLLBACK round trips.
         self.read_engine = create_async_engine(
-            driver_url, isolation_level="AUTOCOMMIT", **pool_options
+            driver_url,
+            isolation_level="AUTOCOMMIT",
+            pool_reset_on_return=None,
+            skip_autocommit_rollback=True,
+            **pool_options,
         )
         self._create_session = async_sessionmaker(self.write_engine, expire_on_commit=False)
 

@@ -1,10 +1,9 @@
 """Readers' queries for posts."""
 
-from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, Integer, Uuid, bindparam, select, tuple_, union_all
+from sqlalchemy import Executable, Uuid, bindparam, select, tuple_, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -32,17 +31,6 @@ SELECT_PAGE = (
     .limit(PAGE_SIZE + 1)
 )
 SELECT_PINNED_AND_FIRST_PAGE = union_all(SELECT_POSTS.where(IS_VISIBLE, Post.pinned), SELECT_PAGE)
-SELECT_CHANGES = (
-    SELECT_POSTS.add_columns(IS_VISIBLE.label("is_visible"))
-    .where(Post.revision > bindparam("since_revision"))
-    .limit(bindparam("max_row_count", type_=Integer))
-)
-
-
-@dataclass(frozen=True)
-class PostChanges:
-    posts: list[ReaderPost]
-    removed_ids: list[UUID]
 
 
 def build_parameters(access: ReaderAccess) -> dict[str, Any]:
@@ -80,20 +68,6 @@ async def list_older_posts(
     if list_id is not None:
         statement = statement.where(Post.list_ids.contains([list_id]))
     return build_page(await fetch_posts(connection, statement, access))
-
-
-async def list_post_changes(
-    connection: AsyncConnection, access: ReaderAccess, since_revision: int
-) -> PostChanges | None:
-    """Return the changes after `since_revision`, or None if they exceed one page."""
-    parameters = {"since_revision": since_revision, "max_row_count": PAGE_SIZE + 1}
-    rows = (await connection.execute(SELECT_CHANGES, build_parameters(access) | parameters)).all()
-    if len(rows) > PAGE_SIZE:
-        return None
-    return PostChanges(
-        posts=[ReaderPost.model_validate(row._asdict()) for row in rows if row.is_visible],
-        removed_ids=[row.id for row in rows if not row.is_visible],
-    )
 
 
 async def get_visible_post(

@@ -16,8 +16,8 @@ from belfry.subscriptions.models import Follow
 
 # Merges a burst of edits into one message, and lets a new post's push go out ahead of it.
 CHURCH_CHANGE_DELAY_SECONDS = 0.5
-# Spreads the requests that follow one broadcast to about 200 a second for each process.
-JITTER_MS_PER_CLIENT = 5
+# Spreads the requests that follow one broadcast to about 100 devices a second for each process.
+JITTER_MS_PER_CLIENT = 10
 
 ClientIndex = dict[UUID, set[LiveClient]]
 

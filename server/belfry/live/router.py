@@ -7,6 +7,7 @@ from pydantic import ValidationError
 from belfry.live.client import LiveClient
 from belfry.live.hub import LiveHub
 from belfry.live.schemas import LiveGreeting, ReadyMessage
+from belfry.logs import describe_exception
 
 logger = logging.getLogger(__name__)
 router = APIRouter()
@@ -56,4 +57,4 @@ async def write_messages(socket: WebSocket, hub: LiveHub, client: LiveClient) ->
     except WebSocketDisconnect:
         pass
     except Exception as error:
-        logger.warning("Closing a socket after error=%r", error)
+        logger.warning("Closing a socket after error=%s", describe_exception(error))

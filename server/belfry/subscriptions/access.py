@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, select
+from sqlalchemy import Uuid, bindparam, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from belfry.churches.models import Church
@@ -12,14 +12,17 @@ from belfry.core.errors import NotFoundError
 from belfry.lists.models import ChurchList, ListVisibility
 from belfry.subscriptions.models import Subscription
 
+LIST_IDS = func.array_agg(ChurchList.id)
 SELECT_ACCESS = (
     select(
         Church.status,
         Church.revision,
         Church.time_zone,
-        ChurchList.id.label("list_id"),
-        ChurchList.visibility,
-        Subscription.list_id.is_not(None).label("is_subscribed"),
+        literal_column("churches.tableoid").label("table_oid"),
+        func.coalesce(
+            LIST_IDS.filter(Subscription.list_id.is_not(None)),
+            LIST_IDS.filter(ChurchList.visibility == ListVisibility.PUBLIC),
+        ).label("visible_list_ids"),
     )
     .outerjoin(ChurchList, (ChurchList.church_id == Church.id) & ChurchList.deleted_at.is_(None))
     .outerjoin(
@@ -28,6 +31,7 @@ SELECT_ACCESS = (
         & (Subscription.device_id == bindparam("device_id", type_=Uuid)),
     )
     .where(Church.id == bindparam("church_id"))
+    .group_by(Church.id)
 )
 
 
@@ -36,6 +40,8 @@ class ReaderAccess:
     church_id: UUID
     revision: int
     time_zone: str
+    # Changes when the database is restored from a dump, after which revisions repeat.
+    table_oid: int
     visible_list_ids: list[UUID]
 
 
@@ -47,14 +53,10 @@ async def get_reader_access(
     Raise NotFoundError for an unknown `church_id`, and GoneError for a hidden church.
     """
     parameters = {"church_id": church_id, "device_id": device_id}
-    rows = (await connection.execute(SELECT_ACCESS, parameters)).all()
-    if not rows:
+    row = (await connection.execute(SELECT_ACCESS, parameters)).first()
+    if row is None:
         raise NotFoundError(f"No church with church_id={church_id}")
-    church = rows[0]
-    check_church_is_active(church_id, church.status)
-
-    subscribed_ids = [row.list_id for row in rows if row.is_subscribed]
-    public_ids = [row.list_id for row in rows if row.visibility == ListVisibility.PUBLIC]
+    check_church_is_active(church_id, row.status)
     return ReaderAccess(
-        church_id, church.revision, church.time_zone, sorted(subscribed_ids or public_ids)
+        church_id, row.revision, row.time_zone, row.table_oid, sorted(row.visible_list_ids or [])
     )
