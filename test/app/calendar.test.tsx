@@ -5,6 +5,7 @@ import { routes } from '@/navigation/routes';
 import { buildChurch, buildSyncDelta, CHURCH_ID } from '@test/factories/churches';
 import { buildEvent, buildOccurrence } from '@test/factories/events';
 import { API_URL } from '@test/fakes/services';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { NETWORK_FAILURE } from '@test/stubApi';
 
@@ -18,10 +19,6 @@ function buildSingleEvent(title: string, start: string): ReaderEvent {
 
 function renderWithEvents(url: string, events: ReaderEvent[], isOnline = true) {
   return renderApp(url, { cachedDelta: buildSyncDelta({ events }), isOnline });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => {

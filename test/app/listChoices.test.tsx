@@ -57,7 +57,7 @@ test('a new follower who joins a private list keeps the public lists', async () 
 
   await submitJoinCode();
 
-  await screen.findByText('You have joined Council.');
+  await screen.findByText('You have joined Council');
   expect(screen.getByRole('switch', { name: 'Council' })).toBeChecked();
   expect(screen.getByRole('switch', { name: 'General' })).toBeChecked();
   expect(api.getRequests(SAVE_ROUTE)[0]?.body).toMatchObject({

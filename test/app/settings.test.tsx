@@ -1,12 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { markOccurrenceAdded } from '@/features/events/data/addedOccurrences.storage';
+import { buildDatedOccurrence } from '@/features/events/domain/occurrences';
 import { loadChurchCache } from '@/features/sync/data/churchCache.storage';
 import { routes } from '@/navigation/routes';
 import { getDeviceId } from '@/store/deviceId';
 import { usePreferencesStore } from '@/store/preferences';
 import { markPostRead } from '@/store/readMarks';
 import { buildFollow, buildPost, buildSyncDelta, CHURCH_ID } from '@test/factories/churches';
+import { buildEvent, buildOccurrence } from '@test/factories/events';
 import { createFakeServices } from '@test/fakes/services';
 import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
@@ -39,7 +42,7 @@ describe('My churches', () => {
     api.handlers['PUT /devices/*'] = () => ({ follows: [] });
     await pressButton('Unfollow');
 
-    await screen.findByText('You no longer follow St Anne’s.');
+    await screen.findByText('You no longer follow St Anne’s');
     expect(await loadChurchCache(CHURCH_ID)).toBeNull();
   });
 });
@@ -99,6 +102,8 @@ describe('Settings', () => {
     });
     const oldDeviceId = getDeviceId();
     markPostRead('post-1');
+    const occurrence = buildDatedOccurrence(buildOccurrence('2027-01-17'), 'Europe/London');
+    await markOccurrenceAdded({ event: buildEvent(), occurrence });
     fireEvent.press(await screen.findByRole('radio', { name: 'Large' }));
 
     await pressButton('Delete my data');
@@ -110,7 +115,20 @@ describe('Settings', () => {
     expect(getDeviceId()).not.toBe(oldDeviceId);
     expect(usePreferencesStore.getState().textSize).toBe('m');
     const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(storedItems)).not.toMatch(/church-1|post-1/);
+    expect(JSON.stringify(storedItems)).not.toMatch(/church-1|post-1|event-1/);
+  });
+
+  test('"Delete my data" deletes the cache of a church that was never followed', async () => {
+    await renderApp(routes.settings, {
+      cachedDelta: buildSyncDelta(),
+      handlers: { 'DELETE /devices/*': () => undefined },
+    });
+
+    await pressButton('Delete my data');
+    await pressButton('Delete everything');
+
+    await screen.findByText('Your data has been deleted');
+    expect(await loadChurchCache(CHURCH_ID)).toBeNull();
   });
 
   test('"Delete my data" keeps the device when the server cannot be reached', async () => {

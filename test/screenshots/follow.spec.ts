@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { routes } from '@/navigation/routes';
 
 import { captureContent, captureFallbackStates, captureState } from './capture';
+import { API_URL } from '../e2e/support/environment';
 import { test } from '../e2e/support/fixtures';
 import { getButton } from '../e2e/support/phone';
 import { searchForChurch, submitJoinCode, swipeLeft } from '../e2e/support/reader';
@@ -17,6 +18,10 @@ test('search and the request form', async ({ openPhone }) => {
   await searchForChurch(page, 'st mary');
   await expect(getButton(page, /Millbrook/)).toBeVisible();
   await captureContent(page, 'search-results');
+  await page.route(`${API_URL}/churches?q=bethel*`, (route) => route.abort());
+  await searchForChurch(page, 'bethel');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureState(page, 'search-error');
   await searchForChurch(page, 'Zzyzx');
   await expect(page.getByText('No churches found')).toBeVisible();
   await captureState(page, 'search-empty');
@@ -39,6 +44,8 @@ test('a church with no staff', async ({ openPhone }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Follow').click();
   await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Not now')).toBeVisible();
+  await captureContent(page, 'notification-prompt');
   await getButton(page, 'Not now').click();
   await expect(page.getByText('No news yet')).toBeVisible();
   await captureContent(page, 'news-unclaimed');
@@ -84,6 +91,9 @@ test('my churches', async ({ backend, openPhone }) => {
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Options for All Saints').click();
   await captureState(page, 'my-churches-options');
+  await getButton(page, 'Close').click();
+  await page.context().setOffline(true);
+  await captureState(page, 'my-churches-offline');
 
   const newPage = await openPhone(routes.myChurches);
   await expect(getButton(newPage, 'Find your church')).toBeVisible();
@@ -100,6 +110,9 @@ test('settings', async ({ backend, openPhone }) => {
   await captureContent(page, 'settings', { isLong: true });
   await getButton(page, 'Allow notifications').click();
   await captureContent(page, 'settings-denied');
+  await getButton(page, 'Delete my data').click();
+  await captureState(page, 'settings-delete-data');
+  await getButton(page, 'Cancel').click();
   await page.context().setOffline(true);
   await captureState(page, 'settings-offline');
 });

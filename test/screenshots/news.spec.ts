@@ -56,6 +56,11 @@ test('church tab states', async ({ backend, openPhone }) => {
   await captureState(page, 'links-empty');
   await openTab(page, 'Contact');
   await captureState(page, 'contact-no-map');
+  await page.route('**/sync*', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(/^Couldn’t update/)).toBeVisible();
+  await captureState(page, 'church-home-sync-failed');
+  await page.unroute('**/sync*');
 
   await backend.call('POST', `/dev/churches/${church.id}/hide`);
   await page.reload();
@@ -80,4 +85,9 @@ test('post', async ({ backend, openPhone }) => {
   const missingPostPage = await openPhone(routes.post(church.id, church.id));
   await expect(missingPostPage.getByText('This post is no longer available')).toBeVisible();
   await captureState(missingPostPage, 'post-unavailable');
+  await captureFallbackStates(missingPostPage, 'post', '/posts/*');
+
+  const notFoundPage = await openPhone('/no/such/screen');
+  await expect(getButton(notFoundPage, 'Go to the start')).toBeVisible();
+  await captureState(notFoundPage, 'not-found');
 });

@@ -1,1 +1,1 @@
-export { StackLayout as default } from '@/navigation/StackLayout';
+export { ChurchLayout as default } from '@/features/churches/presentation/screens/ChurchLayout';

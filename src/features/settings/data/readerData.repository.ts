@@ -1,4 +1,6 @@
+import { deleteAddedOccurrences } from '@/features/events/data/addedOccurrences.storage';
 import { resetDevice } from '@/features/subscriptions/data/follow.repository';
+import { deleteAllChurchCaches } from '@/features/sync/data/sync.repository';
 import type { Services } from '@/services/types';
 import { usePreferencesStore } from '@/store/preferences';
 import { useReadMarksStore } from '@/store/readMarks';
@@ -6,6 +8,8 @@ import { useReadMarksStore } from '@/store/readMarks';
 /** Nothing on the phone is deleted unless the server has deleted its own copy first. */
 export async function deleteReaderData(services: Services): Promise<void> {
   await resetDevice(services);
+  await deleteAllChurchCaches();
+  await deleteAddedOccurrences();
   useReadMarksStore.setState(useReadMarksStore.getInitialState(), true);
   usePreferencesStore.setState(usePreferencesStore.getInitialState(), true);
 }

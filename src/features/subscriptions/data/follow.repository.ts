@@ -121,16 +121,13 @@ export async function removeFollow(services: Services, churchId: string): Promis
   await deleteChurchCache(churchId);
 }
 
-/** Deletes the device on the server, and its follows and caches here, then takes a new ID. */
+/** Deletes the device on the server, and its follows here, then takes a new ID. */
 export async function resetDevice({ secureStorage }: Services): Promise<void> {
   // The ID changes inside the queue, so that no waiting registration restores the deleted device.
-  const follows = await enqueueRequest(async () => {
-    const storedFollows = await queryClient.ensureQueryData(followsQuery);
+  await enqueueRequest(async () => {
     await deleteDevice({ path: { deviceId: getDeviceId() } });
     await createDeviceId(secureStorage);
     await storeFollows([]);
-    return storedFollows;
   });
   void queryClient.resetQueries({ queryKey: REGISTRATION_QUERY_KEY });
-  await Promise.all(follows.map(({ church }) => deleteChurchCache(church.id)));
 }

@@ -6,6 +6,7 @@ import type { ChurchCache } from '../domain/churchCache';
 
 // Raise this when ChurchCache changes shape. A cache of another version is synced again.
 const FORMAT_VERSION = 1;
+const KEY_NAMESPACE = 'churchCache';
 
 interface Manifest extends Omit<ChurchCache, 'posts' | 'events'> {
   formatVersion: number;
@@ -15,7 +16,7 @@ interface Manifest extends Omit<ChurchCache, 'posts' | 'events'> {
 
 type RowKind = 'posts' | 'events';
 
-const getKeyPrefix = (churchId: string) => `churchCache/${churchId}/`;
+const getKeyPrefix = (churchId: string) => `${KEY_NAMESPACE}/${churchId}/`;
 const getManifestKey = (churchId: string) => `${getKeyPrefix(churchId)}manifest`;
 const getRowKey = (churchId: string, kind: RowKind, id: string) =>
   `${getKeyPrefix(churchId)}${kind}/${id}`;
@@ -90,4 +91,12 @@ export async function saveChurchCache(
 
 export function removeChurchCache(churchId: string): Promise<void> {
   return removeKeys(churchId, []);
+}
+
+export async function listStoredChurchIds(): Promise<string[]> {
+  const churchIds = (await AsyncStorage.getAllKeys()).flatMap((key) => {
+    const [namespace, churchId] = key.split('/');
+    return namespace === KEY_NAMESPACE && churchId ? churchId : [];
+  });
+  return [...new Set(churchIds)];
 }

@@ -6,7 +6,12 @@ import type { SyncDelta } from '@/api/generated/types.gen';
 import { LOCAL_QUERY_OPTIONS, queryClient } from '@/api/queryClient';
 import { runSerially } from '@/utils/serialQueue';
 
-import { loadChurchCache, removeChurchCache, saveChurchCache } from './churchCache.storage';
+import {
+  listStoredChurchIds,
+  loadChurchCache,
+  removeChurchCache,
+  saveChurchCache,
+} from './churchCache.storage';
 import { type ChurchCache, mergeSyncDelta } from '../domain/churchCache';
 
 export interface CacheChange {
@@ -39,12 +44,18 @@ export function buildChurchCacheQuery(churchId: string) {
 export function buildSyncQuery(churchId: string) {
   return queryOptions({
     queryKey: ['sync', churchId],
-    queryFn: async () => (await syncChurch(churchId)).lastSyncedAt,
+    // A refetch aborts the sync that it replaces, so it never waits for a hanging request.
+    queryFn: async ({ signal }) => (await syncChurch(churchId, signal)).lastSyncedAt,
   });
 }
 
-async function fetchSyncDelta(churchId: string, since?: string): Promise<SyncDelta | null> {
-  const { data } = await requestSync({ query: { churchId, since } });
+/** Resolves to null if nothing has changed after the cursor `since`. */
+async function fetchSyncDelta(
+  churchId: string,
+  since?: string,
+  signal?: AbortSignal,
+): Promise<SyncDelta | null> {
+  const { data } = await requestSync({ query: { churchId, since }, signal });
   return typeof data === 'object' && 'cursor' in data ? data : null;
 }
 
@@ -66,12 +77,14 @@ async function dropCache(churchId: string): Promise<void> {
   listeners.forEach((listener) => listener({ churchId, cache: null, isReset: true }));
 }
 
-async function runSync(churchId: string): Promise<ChurchCache> {
+async function runSync(churchId: string, signal?: AbortSignal): Promise<ChurchCache> {
   const previousCache = await queryClient.ensureQueryData(buildChurchCacheQuery(churchId));
-  const delta = await fetchSyncDelta(churchId, previousCache?.cursor).catch(async (error) => {
-    if (hasErrorCode(error, 'church_hidden')) await dropCache(churchId);
-    throw error;
-  });
+  const delta = await fetchSyncDelta(churchId, previousCache?.cursor, signal).catch(
+    async (error) => {
+      if (hasErrorCode(error, 'church_hidden')) await dropCache(churchId);
+      throw error;
+    },
+  );
 
   const lastSyncedAt = new Date().toISOString();
   const cache = delta
@@ -85,8 +98,8 @@ async function runSync(churchId: string): Promise<ChurchCache> {
 }
 
 /** Brings a church's cache up to date. Syncs of one church run one at a time. */
-export function syncChurch(churchId: string): Promise<ChurchCache> {
-  return runSerially(`sync/${churchId}`, () => runSync(churchId));
+export function syncChurch(churchId: string, signal?: AbortSignal): Promise<ChurchCache> {
+  return runSerially(`sync/${churchId}`, () => runSync(churchId, signal));
 }
 
 /** Makes the open screens of a church sync now. */
@@ -96,4 +109,10 @@ export function invalidateSync(churchId: string): Promise<void> {
 
 export function deleteChurchCache(churchId: string): Promise<void> {
   return runSerially(`sync/${churchId}`, () => dropCache(churchId));
+}
+
+/** Includes the churches that were opened and never followed. */
+export async function deleteAllChurchCaches(): Promise<void> {
+  const churchIds = new Set([...(await listStoredChurchIds()), ...unsavedChurchIds]);
+  await Promise.all([...churchIds].map(deleteChurchCache));
 }

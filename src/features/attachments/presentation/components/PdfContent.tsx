@@ -6,12 +6,11 @@ import type { PostAttachment } from '@/api/generated/types.gen';
 import { AppText } from '@/components/ui/AppText';
 import { Spinner } from '@/components/ui/Spinner';
 import { VStack } from '@/components/ui/Stack';
+import { getUrlTarget } from '@/features/browser/domain/urls';
+import { useUrlOpener } from '@/features/browser/presentation/hooks/useUrlOpener';
 import { useServices } from '@/services/ServicesContext';
-import { showToast } from '@/store/toast';
 import { createStyles } from '@/theme/createStyles';
 import { radii, spacing } from '@/theme/metrics';
-
-const OPENABLE_LINK_PATTERN = /^(https?|mailto|tel):/i;
 
 interface PdfContentProps {
   attachment: PostAttachment;
@@ -20,15 +19,15 @@ interface PdfContentProps {
 }
 
 export function PdfContent({ attachment, uri, onError }: PdfContentProps) {
-  const { PdfView, externalApps } = useServices();
+  const { PdfView, config } = useServices();
+  const { openExternally } = useUrlOpener();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [isLoaded, setIsLoaded] = useState(false);
   const [pageNumber, setPageNumber] = useState<number>();
 
   function openLink(url: string): void {
-    if (!OPENABLE_LINK_PATTERN.test(url)) return;
-    externalApps.openUrl(url).catch(() => showToast('We couldn’t open this link.', 'danger'));
+    if (getUrlTarget(url, config.platform)) openExternally(url);
   }
 
   return (

@@ -7,7 +7,6 @@ import Phone from 'lucide-react-native/icons/phone';
 
 import { FloatingTabBar } from '@/components/ui/FloatingTabBar';
 import { isChurchUnavailableError } from '@/features/churches/data/church.repository';
-import { FixedChurchGuard } from '@/features/churches/presentation/components/FixedChurchGuard';
 import { StaffActionButton } from '@/features/staff/presentation/components/StaffActionButton';
 import { useFollow } from '@/features/subscriptions/presentation/hooks/useFollows';
 import { useSyncedChurch } from '@/features/sync/presentation/hooks/useSyncedChurch';
@@ -24,14 +23,6 @@ const TABS = [
 
 export function ChurchHomeLayout() {
   const { churchId } = useLocalSearchParams<{ churchId: string }>();
-  return (
-    <FixedChurchGuard churchId={churchId}>
-      <ChurchTabs churchId={churchId} />
-    </FixedChurchGuard>
-  );
-}
-
-function ChurchTabs({ churchId }: { churchId: string }) {
   const { cache, sync } = useSyncedChurch(churchId);
   const follow = useFollow(churchId);
   // The stored follow remembers a hidden church across an offline restart.

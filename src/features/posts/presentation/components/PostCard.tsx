@@ -13,7 +13,7 @@ import { HeroCard, HeroPill } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { IconText } from '@/components/ui/IconText';
 import { HStack, VStack } from '@/components/ui/Stack';
-import { PostPhotoPreview } from '@/features/attachments/presentation/components/PostPhotoPreview';
+import { PostAttachmentPreview } from '@/features/attachments/presentation/components/PostAttachmentPreview';
 import { routes } from '@/navigation/routes';
 import type { ColorName } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
@@ -101,7 +101,7 @@ export const PostCard = memo(function PostCard(props: PostCardProps) {
         <AppText variant="sectionTitle">{post.title}</AppText>
         {previewText !== '' && <AppText numberOfLines={3}>{previewText}</AppText>}
       </VStack>
-      <PostPhotoPreview post={post} />
+      <PostAttachmentPreview post={post} />
       {attachmentCount > 1 && (
         <>
           <Divider />

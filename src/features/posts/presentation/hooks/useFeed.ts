@@ -1,8 +1,7 @@
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 
 import type { ReaderPost } from '@/api/generated/types.gen';
-import { subscribeToCacheChanges } from '@/features/sync/data/sync.repository';
 import type { ChurchCache } from '@/features/sync/domain/churchCache';
 
 import { buildOlderPostsQuery } from '../../data/post.repository';
@@ -17,21 +16,12 @@ export interface Feed {
 
 /** The cached posts, then the older pages that were loaded; from `listId` only if it is set. */
 export function useFeed(cache: ChurchCache | null | undefined, listId: string | null): Feed {
-  const queryClient = useQueryClient();
   const [isPaging, setIsPaging] = useState(false);
   const hasOlderRange = Boolean(cache?.olderPostsCursor);
   const query = useInfiniteQuery({
     ...buildOlderPostsQuery(cache, listId),
     enabled: isPaging && hasOlderRange,
   });
-
-  useEffect(
-    () =>
-      subscribeToCacheChanges(({ churchId }) => {
-        void queryClient.invalidateQueries({ queryKey: ['olderPosts', churchId] });
-      }),
-    [queryClient],
-  );
 
   const cachedPosts = cache?.posts;
   const pages = hasOlderRange ? query.data?.pages : undefined;

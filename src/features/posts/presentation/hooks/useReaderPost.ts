@@ -20,7 +20,7 @@ export function useReaderPost(churchId: string, postId: string): ReaderPostResul
   const { cache } = useSyncedChurch(churchId);
   const cachedPost = cache?.posts.find((post) => post.id === postId);
   const query = useQuery({
-    ...buildPostQuery(postId),
+    ...buildPostQuery(churchId, postId),
     enabled: cache !== undefined && !cachedPost,
   });
   const isUnavailable = !cachedPost && hasErrorCode(query.error, 'not_found', 'church_hidden');

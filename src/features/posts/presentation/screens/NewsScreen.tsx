@@ -62,7 +62,8 @@ export function NewsScreen() {
           />
         );
       }}
-      onEndReached={feed.loadOlderPosts}
+      // The list reports its end after each change of data, so only the button retries a failure.
+      onEndReached={feed.olderPostsError ? undefined : feed.loadOlderPosts}
       ListEmptyComponent={feed.hasOlderPosts ? null : emptyState}
       ListFooterComponent={<FeedFooter feed={feed} />}
     >

@@ -13,7 +13,6 @@ import { ScrollScreen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { VStack } from '@/components/ui/Stack';
 import { PostAttachments } from '@/features/attachments/presentation/components/PostAttachments';
-import { FixedChurchGuard } from '@/features/churches/presentation/components/FixedChurchGuard';
 import { formatListNames } from '@/features/subscriptions/domain/listChoices';
 import { useReadingOrientation } from '@/hooks/useReadingOrientation';
 import { markPostRead } from '@/store/readMarks';
@@ -26,14 +25,6 @@ import { useReaderPost } from '../hooks/useReaderPost';
 
 export function PostDetailScreen() {
   const { churchId, postId } = useLocalSearchParams<{ churchId: string; postId: string }>();
-  return (
-    <FixedChurchGuard churchId={churchId}>
-      <PostDetail churchId={churchId} postId={postId} />
-    </FixedChurchGuard>
-  );
-}
-
-function PostDetail({ churchId, postId }: { churchId: string; postId: string }) {
   const { post, cache, isUnavailable, query } = useReaderPost(churchId, postId);
   const { isLandscape, toggleLandscape } = useReadingOrientation();
   const fullScreenClearance = useFullScreenClearance();

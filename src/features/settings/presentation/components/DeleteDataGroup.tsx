@@ -19,7 +19,7 @@ export function DeleteDataGroup() {
   const deletion = useMutation({
     mutationFn: () => deleteReaderData(services),
     onSuccess: () => {
-      showToast('Your data has been deleted.');
+      showToast('Your data has been deleted');
       resetStack('/');
     },
     onError: (error) => showToast(describeError(error), 'danger'),

@@ -25,7 +25,7 @@ export function LockedListsGroup({ lists, onJoin }: LockedListsGroupProps) {
     await onJoin(list.id, code);
     setSelectedList(null);
     haptics.playSuccess();
-    showToast(`You have joined ${list.name}.`);
+    showToast(`You have joined ${list.name}`);
   }
 
   return (

@@ -18,7 +18,7 @@ export function useUnfollow(onUnfollowed?: () => void): UnfollowControls {
   const unfollow = useMutation({
     mutationFn: (church: ChurchSummary) => removeFollow(services, church.id),
     onSuccess: (_, church) => {
-      showToast(`You no longer follow ${church.name}.`);
+      showToast(`You no longer follow ${church.name}`);
       onUnfollowed?.();
     },
     onError: (error) => showToast(describeError(error), 'danger'),

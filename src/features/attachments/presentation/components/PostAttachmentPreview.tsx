@@ -7,7 +7,7 @@ import { isPhoto } from '../../domain/attachment';
 const FEED_ASPECT_RATIO = 16 / 10;
 
 /** The first photo and the first PDF of a post, for its feed card. Neither is a control. */
-export function PostPhotoPreview({ post }: { post: ReaderPost }) {
+export function PostAttachmentPreview({ post }: { post: ReaderPost }) {
   const photo = post.attachments.find(isPhoto);
   const pdf = post.attachments.find((attachment) => !isPhoto(attachment));
   return (
