@@ -151,3 +151,17 @@ test.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+test('deleting the account removes only that user’s unsent posts', async () => {
+  const ownKey = `unsentPost/${buildStaffSession().staffUser.id}/${CHURCH_ID}/post-1`;
+  const otherKey = `unsentPost/staff-2/${CHURCH_ID}/post-2`;
+  for (const key of [ownKey, otherKey]) await AsyncStorage.setItem(key, '{}');
+  await renderAccount({ 'DELETE /staff/account': () => undefined });
+
+  await pressButton('Delete my account');
+  await pressButton('Delete account');
+
+  await screen.findByText('Your account has been deleted');
+  expect(await AsyncStorage.getItem(ownKey)).toBeNull();
+  expect(await AsyncStorage.getItem(otherKey)).toBe('{}');
+});

@@ -104,6 +104,37 @@ test('keeps typed text, and its guard, when another editor’s change arrives', 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('does not undo a change that another editor saved after the form opened', async () => {
+  const { api } = await renderProfile();
+  await typeInto('Phone', '01765 000000');
+  api.handlers[LOAD] = () => ({ ...profile, postcode: 'HG4 1PB' });
+
+  await pressButton('Save');
+
+  await expectSaved(api, { phone: '01765 000000', postcode: 'HG4 1PB' });
+});
+
+describe('after the session expires during a save', () => {
+  beforeEach(async () => {
+    await renderProfile({ [SAVE]: () => new StubError(401, 'unauthorized') });
+    await typeInto('Phone', '01765 000000');
+    await pressButton('Save');
+    await screen.findByText(/You’ve been signed out/);
+    await screen.unmountAsync();
+    await renderProfile();
+  });
+
+  test('restores the typed text', () => {
+    expect(screen.getByLabelText('Phone')).toHaveDisplayValue('01765 000000');
+  });
+
+  test('asks before discarding the restored text', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
 test('refuses a 25 MB logo before uploading it', async () => {
   const { services } = await renderProfile();
   services.filePicker.pickPhotos.mockResolvedValue([buildPickedFile({ size: 25 * MEGABYTE })]);

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { routes } from '@/navigation/routes';
 import { buildStaffList, buildStaffSession, CHURCH_ID } from '@test/factories/churches';
 import { buildOccurrence, buildStaffEvent } from '@test/factories/events';
+import { pressButton, typeInto } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { NETWORK_FAILURE, StubError, type StubHandlers } from '@test/stubApi';
 
@@ -20,31 +21,24 @@ const cancelledSeries = {
   occurrences: [buildOccurrence('2027-01-17T10:00:00Z', { cancelled: true })],
 };
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+const HANDLERS: StubHandlers = {
+  'GET /staff/churches/*/lists': () => ({ items: [buildStaffList()], nextCursor: null }),
+  [LIST_ROUTE]: () => ({ items: [series], nextCursor: null }),
+  [GET_ROUTE]: () => series,
+  [CREATE_ROUTE]: () => series,
+  [UPDATE_ROUTE]: () => series,
+};
 
 async function pickValue(label: string, value: string): Promise<void> {
   await pressButton(new RegExp(`^${label}:`));
   fireEvent.changeText(screen.getByLabelText('Picker value'), value);
 }
 
-async function typeTitle(title: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Title'), title);
-}
-
 /** Opens the editor from the staff list, with the button named `buttonName`. */
 async function openEditor(buttonName: string | RegExp, handlers: StubHandlers = {}) {
   const app = await renderApp(routes.staffEvents(CHURCH_ID), {
     staffSession: buildStaffSession(),
-    handlers: {
-      'GET /staff/churches/*/lists': () => ({ items: [buildStaffList()], nextCursor: null }),
-      [LIST_ROUTE]: () => ({ items: [series], nextCursor: null }),
-      [GET_ROUTE]: () => series,
-      [CREATE_ROUTE]: () => series,
-      [UPDATE_ROUTE]: () => series,
-      ...handlers,
-    },
+    handlers: { ...HANDLERS, ...handlers },
   });
   await pressButton(buttonName);
   await screen.findByLabelText('Title');
@@ -57,9 +51,9 @@ beforeEach(() => {
 });
 
 test('creates a monthly event with a reminder', async () => {
-  const { listBodies } = await openEditor('New event');
+  const { listBodies } = await openEditor('Add an event');
 
-  await typeTitle('Coffee morning');
+  await typeInto('Title', 'Coffee morning');
   await pickValue('Start date', '2027-01-30');
   await pressButton(/^Repeats:/);
   fireEvent.press(screen.getByRole('radio', { name: 'The last Saturday of each month' }));
@@ -91,10 +85,10 @@ test('blocks an end before the start', async () => {
 });
 
 test('retries a failed creation with the same ID', async () => {
-  const { api, listBodies } = await openEditor('New event', {
+  const { api, listBodies } = await openEditor('Add an event', {
     [CREATE_ROUTE]: () => NETWORK_FAILURE,
   });
-  await typeTitle('Quiz');
+  await typeInto('Title', 'Quiz');
   await pressButton('Save event');
   await screen.findByText(/couldn’t connect/);
 
@@ -135,9 +129,65 @@ test('asks before discarding a changed time', async () => {
   await openEditor(/^Morning Worship/);
 
   await pickValue('Start time', '10:30');
-  await pressButton('Back');
+  await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a slow save does not close the screen that the user has gone back to', async () => {
+  let respond = () => {};
+  const response = new Promise<void>((resolve) => (respond = resolve));
+  const { getPathname } = await openEditor(/^Morning Worship/, { [UPDATE_ROUTE]: () => response });
+  await pressButton('Save event');
+  await pressButton('Close');
+
+  await act(async () => respond());
+
+  await screen.findByText('Event saved');
+  expect(getPathname()).toBe(routes.staffEvents(CHURCH_ID));
+});
+
+test('restores an unsaved event after the session expires', async () => {
+  await openEditor('Add an event', { [CREATE_ROUTE]: () => new StubError(401, 'unauthorized') });
+  await typeInto('Title', 'Quiz');
+  await pickValue('Start date', '2027-01-30');
+  await pressButton('Save event');
+  await screen.findByText(/You’ve been signed out/);
+  await screen.unmountAsync();
+
+  const { listBodies } = await openEditor('Add an event');
+  await pressButton('Save event');
+
+  await screen.findByText('Event saved');
+  expect(listBodies(CREATE_ROUTE)).toMatchObject([{ title: 'Quiz', start: '2027-01-30T10:00' }]);
+});
+
+test('offers to retry a page of events that failed to load', async () => {
+  const { api } = await renderApp(routes.staffEvents(CHURCH_ID), {
+    staffSession: buildStaffSession(),
+    handlers: {
+      [LIST_ROUTE]: ({ query }) =>
+        query.cursor ? NETWORK_FAILURE : { items: [series], nextCursor: 'cursor-1' },
+    },
+  });
+  await screen.findByRole('button', { name: 'Try again' });
+  api.handlers[LIST_ROUTE] = () => ({
+    items: [buildStaffEvent({ id: 'quiz', title: 'Quiz' })],
+    nextCursor: null,
+  });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Quiz')).toBeOnTheScreen();
+});
+
+test('explains that an event has been deleted', async () => {
+  await renderApp(routes.editEvent(CHURCH_ID, series.id), {
+    staffSession: buildStaffSession(),
+    handlers: { ...HANDLERS, [GET_ROUTE]: () => new StubError(404, 'not_found') },
+  });
+
+  expect(await screen.findByText('This event has been deleted')).toBeOnTheScreen();
 });
 
 describe('when another editor has saved first', () => {
@@ -147,7 +197,7 @@ describe('when another editor has saved first', () => {
         (body as { version: number }).version === 2 ? series : new StubError(409, 'stale_version'),
     });
     editor.api.handlers[GET_ROUTE] = () => ({ ...series, title: 'Their title', version: 2 });
-    await typeTitle('My title');
+    await typeInto('Title', 'My title');
     await pressButton('Save event');
     return editor;
   }
@@ -155,7 +205,7 @@ describe('when another editor has saved first', () => {
   test('can show their version', async () => {
     await saveStaleEdit();
 
-    await pressButton('Show their version');
+    await pressButton('Use theirs');
 
     expect(await screen.findByDisplayValue('Their title')).toBeOnTheScreen();
   });
@@ -163,7 +213,7 @@ describe('when another editor has saved first', () => {
   test('can replace their version', async () => {
     const { listBodies } = await saveStaleEdit();
 
-    await pressButton('Replace it with mine');
+    await pressButton('Use mine');
 
     await screen.findByText('Event saved');
     expect(listBodies(UPDATE_ROUTE)[1]).toMatchObject({ title: 'My title', version: 2 });
@@ -210,7 +260,7 @@ test('deletes an event after confirmation, and updates the list', async () => {
 });
 
 test('disables saving while offline', async () => {
-  const { services } = await openEditor('New event');
+  const { services } = await openEditor('Add an event');
 
   services.connectivity.setOnline(false);
 

@@ -2,14 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildStaffList } from '@test/factories/churches';
 import { buildStaffPost } from '@test/factories/staffPosts';
+import { pressButton, typeInto } from '@test/interactions';
 import { NETWORK_FAILURE, StubError } from '@test/stubApi';
 
 import {
   CREATE_ROUTE,
-  enterText,
   fillNewPost,
   LISTS_ROUTE,
-  pressControl,
   renderEditor,
   UPDATE_ROUTE,
 } from './staffPosts.support';
@@ -18,10 +17,10 @@ test('publishes with a push only after confirming the number of phones', async (
   const { listBodies } = await renderEditor();
   await fillNewPost();
 
-  await pressControl('Publish');
+  await pressButton('Publish');
   expect(await screen.findByText('Notify 58 phones?')).toBeOnTheScreen();
   expect(listBodies(CREATE_ROUTE)).toEqual([]);
-  await pressControl('Publish and notify');
+  await pressButton('Publish and notify');
 
   expect(await screen.findByRole('button', { name: /^Carol service, Published/ })).toBeVisible();
   expect(listBodies(CREATE_ROUTE)).toMatchObject([{ listIds: ['general'], sendPush: true }]);
@@ -30,7 +29,7 @@ test('publishes with a push only after confirming the number of phones', async (
 test('shows what an empty post lacks for publishing', async () => {
   await renderEditor();
 
-  await pressControl('Publish');
+  await pressButton('Publish');
 
   expect(await screen.findByText('Give your post a title.')).toBeOnTheScreen();
   expect(screen.getByText('Choose at least one list.')).toBeOnTheScreen();
@@ -39,18 +38,18 @@ test('shows what an empty post lacks for publishing', async () => {
 
 test('saves a draft with no title or list', async () => {
   await renderEditor();
-  await enterText('Message', 'Some notes');
+  await typeInto('Message', 'Some notes');
 
-  await pressControl('Save draft');
+  await pressButton('Save draft');
 
   expect(await screen.findByRole('button', { name: /^Untitled post, Draft/ })).toBeVisible();
 });
 
 test('keeps a title over the limit, and refuses to save it', async () => {
   await renderEditor();
-  await enterText('Title', 't'.repeat(121));
+  await typeInto('Title', 't'.repeat(121));
 
-  await pressControl('Save draft');
+  await pressButton('Save draft');
 
   expect(await screen.findByText('Use 120 characters or fewer.')).toBeOnTheScreen();
   expect(screen.getByText('121 / 120')).toBeOnTheScreen();
@@ -67,10 +66,10 @@ test('retries a failed save with the same text and post ID', async () => {
     handlers: { [CREATE_ROUTE]: () => NETWORK_FAILURE },
   });
   await fillNewPost();
-  await pressControl('Save draft');
+  await pressButton('Save draft');
   await screen.findByText(/We couldn’t connect/);
 
-  await pressControl('Save draft');
+  await pressButton('Save draft');
 
   await screen.findByText(/We couldn’t connect/);
   const [firstBody, secondBody] = listBodies(CREATE_ROUTE);
@@ -82,9 +81,9 @@ test('shows a schedule in church time, and sends it with no offset', async () =>
   const post = buildStaffPost({ status: 'scheduled', publishAt: '2027-07-02T08:00:00Z' });
   const { listBodies } = await renderEditor({ posts: [post] });
 
-  await pressControl(/^Date/);
-  await enterText('Picker value', '2027-07-09');
-  await pressControl('Schedule');
+  await pressButton(/^Date/);
+  await typeInto('Picker value', '2027-07-09');
+  await pressButton('Schedule');
 
   await screen.findByText('Post scheduled');
   expect(listBodies(UPDATE_ROUTE)).toMatchObject([{ publishAt: '2027-07-09T09:00', version: 1 }]);
@@ -94,8 +93,8 @@ test('shows a refused time beside its field', async () => {
   const refusal = new StubError(422, 'invalid_input', { fields: { publishAt: 'not_in_future' } });
   await renderEditor({ posts: [buildStaffPost()], handlers: { [UPDATE_ROUTE]: () => refusal } });
 
-  await pressControl('Later', 'radio');
-  await pressControl('Schedule');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Later' }));
+  await pressButton('Schedule');
 
   expect(await screen.findByText('That time has passed. Choose a later one.')).toBeOnTheScreen();
 });
@@ -104,20 +103,20 @@ test('saves a published post with no push switch and no confirmation', async () 
   await renderEditor({ posts: [buildStaffPost({ status: 'published', sendPush: true })] });
 
   expect(screen.queryByRole('switch', { name: /Send a notification/ })).not.toBeOnTheScreen();
-  await pressControl('Save changes');
+  await pressButton('Save changes');
 
   expect(await screen.findByText('Changes saved')).toBeOnTheScreen();
 });
 
 test('formats the selection, and previews it with no Markdown', async () => {
   await renderEditor();
-  await enterText('Message', 'Bring a plate');
+  await typeInto('Message', 'Bring a plate');
   const selection = { start: 8, end: 13 };
   fireEvent(screen.getByLabelText('Message'), 'selectionChange', { nativeEvent: { selection } });
 
-  await pressControl('Bold');
+  await pressButton('Bold');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Bring a **plate**');
-  await pressControl('Preview');
+  await pressButton('Preview');
 
   expect(screen.getByText('Bring a plate')).toBeOnTheScreen();
 });
@@ -125,10 +124,10 @@ test('formats the selection, and previews it with no Markdown', async () => {
 test('inserts a link from a bare web address', async () => {
   await renderEditor();
 
-  await pressControl('Link');
-  await enterText('Web address', 'example.org/rota');
-  await enterText('Words to show', 'The rota');
-  await pressControl('Add link');
+  await pressButton('Link');
+  await typeInto('Web address', 'example.org/rota');
+  await typeInto('Words to show', 'The rota');
+  await pressButton('Add link');
 
   expect(await screen.findByDisplayValue('[The rota](https://example.org/rota)')).toBeVisible();
 });
@@ -142,8 +141,8 @@ describe('when the post changed on the server', () => {
       (request.body as { version: number }).version === latestPost.version
         ? updatePost?.(request)
         : new StubError(409, 'stale_version');
-    await enterText('Message', 'My text');
-    await pressControl('Save draft');
+    await typeInto('Message', 'My text');
+    await pressButton('Save draft');
     return { listTexts: () => [...app.postsById.values()].map(({ body }) => body) };
   }
 
@@ -155,7 +154,7 @@ describe('when the post changed on the server', () => {
     const { listTexts } = await saveStaleEdit();
     await screen.findByText('Their text');
 
-    for (const name of buttonNames) await pressControl(name);
+    for (const name of buttonNames) await pressButton(name);
 
     await screen.findByRole('button', { name: 'Write a post' });
     expect(listTexts()).toEqual(expectedTexts);
@@ -165,7 +164,7 @@ describe('when the post changed on the server', () => {
     const { listTexts } = await saveStaleEdit(buildStaffPost({ status: 'published', version: 2 }));
     await screen.findByText(/published or withdrawn while you were editing/);
 
-    await pressControl('Save changes');
+    await pressButton('Save changes');
 
     await screen.findByText('Changes saved');
     expect(listTexts()).toEqual(['My text']);
@@ -177,10 +176,10 @@ describe('when the post changed on the server', () => {
       handlers: { [UPDATE_ROUTE]: () => new StubError(404, 'not_found') },
     });
     postsById.clear();
-    await pressControl('Save draft');
+    await pressButton('Save draft');
     await screen.findByText(/Someone has deleted this post/);
 
-    await pressControl('Save draft');
+    await pressButton('Save draft');
 
     await screen.findByText('Draft saved');
     expect(listBodies(CREATE_ROUTE)).toMatchObject([{ body: 'All are welcome.' }]);

@@ -1,14 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAttachment } from '@test/factories/attachments';
 import { buildStaffPost } from '@test/factories/staffPosts';
+import { pressButton } from '@test/interactions';
 import { StubError } from '@test/stubApi';
 
 import {
   CREATE_ROUTE,
   DELETE_ROUTE,
   LIST_ROUTE,
-  pressControl,
   renderPostList,
   UPDATE_ROUTE,
 } from './staffPosts.support';
@@ -19,7 +19,7 @@ test('filters by status, with a count on each chip', async () => {
   const published = buildStaffPost({ id: 'post-2', title: 'Carols', status: 'published' });
   await renderPostList({ posts: [buildStaffPost(), published] });
 
-  await pressControl('Published (1)', 'radio');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Published (1)' }));
 
   expect(await screen.findByText('Carols')).toBeOnTheScreen();
   expect(screen.queryByText('Harvest supper')).not.toBeOnTheScreen();
@@ -56,8 +56,8 @@ test.each([
 ] as const)('a %s post offers %s, after a confirmation', async (status, action, expectedBadge) => {
   await renderPostList({ posts: [buildStaffPost({ status, publishAt })] });
 
-  await pressControl(`${action} Harvest supper`);
-  await pressControl(action);
+  await pressButton(`${action} Harvest supper`);
+  await pressButton(action);
 
   expect(await screen.findByText(expectedBadge)).toBeOnTheScreen();
 });
@@ -65,8 +65,8 @@ test.each([
 test('deletes the version of a draft that is on screen', async () => {
   const { api } = await renderPostList({ posts: [buildStaffPost({ version: 3 })] });
 
-  await pressControl('Delete Harvest supper');
-  await pressControl('Delete');
+  await pressButton('Delete Harvest supper');
+  await pressButton('Delete');
 
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
   expect(api.getRequests(DELETE_ROUTE)[0]?.query).toEqual({ version: '3' });
@@ -78,8 +78,8 @@ test('reports an action on a post that has changed', async () => {
     handlers: { [UPDATE_ROUTE]: () => new StubError(409, 'stale_version') },
   });
 
-  await pressControl('Unschedule Harvest supper');
-  await pressControl('Unschedule');
+  await pressButton('Unschedule Harvest supper');
+  await pressButton('Unschedule');
 
   expect(await screen.findByText(/This post has just changed/)).toBeOnTheScreen();
 });
@@ -89,7 +89,7 @@ test('duplicates a sent post as an unpinned draft with no attachments', async ()
   const post = buildStaffPost({ status: 'published', pinned: true, publishAt, attachments });
   const { listBodies } = await renderPostList({ posts: [post] });
 
-  await pressControl('Duplicate Harvest supper');
+  await pressButton('Duplicate Harvest supper');
 
   expect(await screen.findByText(/Attachments are not copied/)).toBeOnTheScreen();
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('All are welcome.');

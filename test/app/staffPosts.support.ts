@@ -4,6 +4,7 @@ import type { StaffPost } from '@/api/generated/types.gen';
 import { routes } from '@/navigation/routes';
 import { buildStaffList, buildStaffSession, CHURCH_ID } from '@test/factories/churches';
 import { buildStaffPost } from '@test/factories/staffPosts';
+import { pressButton, typeInto } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { StubError, type StubRequest } from '@test/stubApi';
 
@@ -66,24 +67,16 @@ export async function renderPostList(renderOptions: RenderOptions = {}) {
   return { ...app, postsById, listBodies };
 }
 
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-export async function enterText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 /** Opens the editor on the first of `options.posts`, or else on a new post. */
 export async function renderEditor(options: RenderOptions = {}) {
   const app = await renderPostList(options);
   const [post] = options.posts ?? [];
-  await pressControl(post ? `Edit ${post.title}` : 'Write a post');
+  await pressButton(post ? `Edit ${post.title}` : 'Write a post');
   await screen.findByLabelText('Title');
   return app;
 }
 
 export async function fillNewPost(): Promise<void> {
-  await enterText('Title', 'Carol service');
-  await pressControl('General', 'checkbox');
+  await typeInto('Title', 'Carol service');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'General' }));
 }

@@ -7,16 +7,10 @@ import { markdownParser } from '@/features/posts/domain/markdown';
 import { useStaffSessionStore } from '@/store/staffSession';
 import { buildStaffSession } from '@test/factories/churches';
 import { buildStaffPost } from '@test/factories/staffPosts';
+import { pressButton, typeInto } from '@test/interactions';
 import { NETWORK_FAILURE, StubError } from '@test/stubApi';
 
-import {
-  CREATE_ROUTE,
-  enterText,
-  fillNewPost,
-  pressControl,
-  renderEditor,
-  renderPostList,
-} from './staffPosts.support';
+import { CREATE_ROUTE, fillNewPost, renderEditor, renderPostList } from './staffPosts.support';
 
 const AUTOSAVE_DELAY_MS = 700;
 
@@ -32,7 +26,7 @@ async function killApp(): Promise<void> {
 
 test('restores a new post after an app kill, with no connection', async () => {
   await renderEditor();
-  await enterText('Message', 'Half a thought');
+  await typeInto('Message', 'Half a thought');
   await killApp();
 
   await renderEditor({ isOnline: false });
@@ -43,11 +37,11 @@ test('restores a new post after an app kill, with no connection', async () => {
 
 test('opens the unsent changes of a saved post with no connection', async () => {
   await renderEditor({ posts: [buildStaffPost()] });
-  await enterText('Message', 'Corrected');
+  await typeInto('Message', 'Corrected');
   await killApp();
   await renderPostList({ isOnline: false });
 
-  await pressControl('Harvest supper, Changes only on this phone');
+  await pressButton('Harvest supper, Changes only on this phone');
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Corrected');
 });
@@ -55,12 +49,12 @@ test('opens the unsent changes of a saved post with no connection', async () => 
 test('keeps the post ID across an app kill, so a retry makes one post', async () => {
   const firstRun = await renderEditor({ handlers: { [CREATE_ROUTE]: () => NETWORK_FAILURE } });
   await fillNewPost();
-  await pressControl('Save draft');
+  await pressButton('Save draft');
   await screen.findByText(/We couldn’t connect/);
   await killApp();
   const secondRun = await renderEditor();
 
-  await pressControl('Save draft');
+  await pressButton('Save draft');
 
   await screen.findByText('Draft saved');
   expect(secondRun.listBodies(CREATE_ROUTE)).toEqual(firstRun.listBodies(CREATE_ROUTE));
@@ -69,7 +63,7 @@ test('keeps the post ID across an app kill, so a retry makes one post', async ()
 test('keeps the text when the session expires', async () => {
   await renderEditor({ handlers: { [CREATE_ROUTE]: () => new StubError(401, 'unauthorized') } });
   await fillNewPost();
-  await pressControl('Save draft');
+  await pressButton('Save draft');
   await waitFor(() => expect(useStaffSessionStore.getState().hasExpired).toBe(true));
   expect(screen.queryByText('Leave without saving?')).not.toBeOnTheScreen();
   await killApp();
@@ -81,7 +75,7 @@ test('keeps the text when the session expires', async () => {
 
 test('does not show one staff user’s unsent text to another', async () => {
   await renderEditor();
-  await enterText('Title', 'Carol service');
+  await typeInto('Title', 'Carol service');
   await killApp();
   const { token, staffUser } = buildStaffSession();
 
@@ -96,10 +90,10 @@ test.each([
   [['Save draft'], ''],
 ])('after %j, the next new post has the title %j', async (buttonNames, expectedTitle) => {
   await renderEditor();
-  await enterText('Title', 'Carol service');
+  await typeInto('Title', 'Carol service');
 
-  for (const name of buttonNames) await pressControl(name);
-  await pressControl('Write a post');
+  for (const name of buttonNames) await pressButton(name);
+  await pressButton('Write a post');
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue(expectedTitle);
 });
@@ -107,7 +101,7 @@ test.each([
 test('closes an unchanged post with no question', async () => {
   await renderEditor({ posts: [buildStaffPost()] });
 
-  await pressControl('Close');
+  await pressButton('Close');
 
   expect(await screen.findByRole('button', { name: 'Write a post' })).toBeOnTheScreen();
 });
@@ -116,14 +110,14 @@ test('typing in a long draft renders no other field, parses nothing and writes o
   const body = 'a'.repeat(19_900);
   await renderEditor({ posts: [buildStaffPost({ body })] });
   await screen.findByRole('checkbox', { name: 'General' });
-  await enterText('Message', `${body}b`);
+  await typeInto('Message', `${body}b`);
   // React gives an element new props each time that its parent renders.
   const getChipProps = () => screen.UNSAFE_getAllByType(Chip).at(-1)?.props;
   const chipProps = getChipProps();
   const parse = jest.spyOn(markdownParser, 'parse');
   jest.mocked(AsyncStorage.setItem).mockClear();
 
-  for (const suffix of ['bc', 'bcd', 'bcde']) await enterText('Message', body + suffix);
+  for (const suffix of ['bc', 'bcd', 'bcde']) await typeInto('Message', body + suffix);
   await act(() => jest.advanceTimersByTimeAsync(AUTOSAVE_DELAY_MS));
 
   expect(getChipProps()).toBe(chipProps);

@@ -3,15 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { PickedFile } from '@/services/files';
 import { buildAttachment, buildPickedFile } from '@test/factories/attachments';
 import { buildStaffPost } from '@test/factories/staffPosts';
+import { pressButton, typeInto } from '@test/interactions';
 import { NETWORK_FAILURE, StubError } from '@test/stubApi';
 
-import {
-  CREATE_ROUTE,
-  DELETE_ROUTE,
-  enterText,
-  pressControl,
-  renderEditor,
-} from './staffPosts.support';
+import { CREATE_ROUTE, DELETE_ROUTE, renderEditor } from './staffPosts.support';
 
 const UPLOAD_ROUTE = 'POST /attachments';
 const DETACH_ROUTE = 'DELETE /staff/churches/*/attachments/*';
@@ -21,8 +16,8 @@ type App = Awaited<ReturnType<typeof renderEditor>>;
 
 async function pickFiles(app: App, files: PickedFile[] = [buildPickedFile()]): Promise<void> {
   app.services.filePicker.pickDocuments.mockResolvedValue(files);
-  await pressControl('Add a PDF or photo');
-  await pressControl('Choose from files');
+  await pressButton('Add a PDF or photo');
+  await pressButton('Choose from files');
 }
 
 function acceptUploads({ api, postsById }: App): void {
@@ -38,9 +33,9 @@ test('a new post that has an upload is saved as one post', async () => {
   acceptUploads(app);
   await pickFiles(app);
   await screen.findByText(ATTACHMENT_DESCRIPTION);
-  await enterText('Title', 'Newsletter');
+  await typeInto('Title', 'Newsletter');
 
-  await pressControl('Save draft');
+  await pressButton('Save draft');
 
   await screen.findByText('Draft saved');
   expect([...app.postsById.values()]).toMatchObject([{ title: 'Newsletter' }]);
@@ -52,8 +47,8 @@ test('discarding a new post deletes the draft that its upload made', async () =>
   await pickFiles(app);
   await screen.findByText(ATTACHMENT_DESCRIPTION);
 
-  await pressControl('Close');
-  await pressControl('Discard changes');
+  await pressButton('Close');
+  await pressButton('Discard changes');
 
   await waitFor(() => expect(app.api.getRequests(DELETE_ROUTE)).toHaveLength(1));
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
@@ -67,19 +62,19 @@ test('Publish waits until a pending upload is removed', async () => {
   await screen.findByRole('progressbar', { name: 'Uploading Newsletter.pdf' });
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
 
-  await pressControl('Remove Newsletter.pdf');
+  await pressButton('Remove Newsletter.pdf');
 
   expect(screen.getByRole('button', { name: 'Publish' })).toBeEnabled();
 });
 
 test('a failed upload keeps the text, and can be retried', async () => {
   const app = await renderEditor({ handlers: { [UPLOAD_ROUTE]: () => NETWORK_FAILURE } });
-  await enterText('Title', 'Newsletter');
+  await typeInto('Title', 'Newsletter');
   await pickFiles(app);
   await screen.findByText(/We couldn’t connect/);
   acceptUploads(app);
 
-  await pressControl('Try Newsletter.pdf again');
+  await pressButton('Try Newsletter.pdf again');
 
   expect(await screen.findByText(ATTACHMENT_DESCRIPTION)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Newsletter');
@@ -116,9 +111,9 @@ test('removing a published post’s file warns that it takes effect at once', as
   const { api, postsById } = await renderEditor({ posts: [post] });
   api.handlers[DETACH_ROUTE] = () => void postsById.set(post.id, { ...post, attachments: [] });
 
-  await pressControl('Remove Newsletter.pdf');
+  await pressButton('Remove Newsletter.pdf');
   await screen.findByText('Readers will lose it at once.');
-  await pressControl('Remove');
+  await pressButton('Remove');
 
   expect(await screen.findByText('0 / 5')).toBeOnTheScreen();
 });

@@ -16,7 +16,7 @@ test('acceptance check 10: an event is validated, then added to a reader’s cal
   const church = await backend.createChurch();
   const staffSession = await backend.signIn(church);
   const editorPage = await openPhone(routes.staffEvents(church.id), { staffSession });
-  await getButton(editorPage, 'New event').click();
+  await getButton(editorPage, 'Add an event').click();
   await editorPage.getByRole('textbox', { name: 'Title' }).fill('Summer fair');
   await pickValue(editorPage, 'Start date', '2090-07-01');
   await pickValue(editorPage, 'End time', '09:00');

@@ -9,6 +9,7 @@ import type { TestChurch } from './support/backend';
 import { API_URL } from './support/environment';
 import { test as baseTest } from './support/fixtures';
 import { getButton } from './support/phone';
+import { pickValue } from './support/pickers';
 import { chooseFile, getTextbox, publishWithPush, writePost } from './support/postEditor';
 import { listNotifications, NOTIFICATIONS_GRANTED, waitForPushAudience } from './support/push';
 
@@ -42,12 +43,6 @@ async function expectNotifications(reader: Page, expectedTexts: string[]): Promi
   await expect
     .poll(async () => (await listNotifications(reader)).map(({ body }) => body))
     .toEqual(expectedTexts);
-}
-
-async function pickValue(page: Page, fieldName: RegExp, value: string): Promise<void> {
-  await getButton(page, fieldName).click();
-  await page.getByLabel('Picker value').fill(value);
-  await getButton(page, 'Done').click();
 }
 
 // A test of absence sends a later push to the same phone: once that arrives, none is pending.
@@ -112,8 +107,8 @@ test('acceptance check 5: a post scheduled 10 minutes ahead waits, then shows an
 
   await writePost(editor, 'Evensong tonight', 'General');
   await editor.getByRole('radio', { name: 'Later' }).click();
-  await pickValue(editor, /^Date:/, date);
-  await pickValue(editor, /^Time:/, time);
+  await pickValue(editor, 'Date', date);
+  await pickValue(editor, 'Time', time);
   await getButton(editor, 'Schedule').click();
   await getButton(editor, 'Schedule and notify').click();
   await expect(getButton(editor, /^Evensong tonight, Scheduled/)).toBeVisible();

@@ -75,6 +75,11 @@ test('staff events and the event editor', async ({ backend, openPhone }) => {
     .last()
     .click();
   await captureContent(page, 'event-cancellation');
+
+  await page.goto(routes.editEvent(church.id, church.id));
+  await expect(page.getByText('This event has been deleted')).toBeVisible();
+  await captureState(page, 'event-editor-deleted');
+  await captureFallbackStates(page, 'event-editor-opening', '/staff/churches/*/events/*');
 });
 
 test('new event and staff states', async ({ backend, openPhone }) => {
@@ -85,7 +90,7 @@ test('new event and staff states', async ({ backend, openPhone }) => {
   await captureState(page, 'staff-events-empty');
   await captureFallbackStates(page, 'staff-events', '/staff/churches/*/events*');
 
-  await getButton(page, 'New event').click();
+  await getButton(page, 'Add an event').click();
   await captureState(page, 'event-new');
   await getButton(page, /^Repeats:/).click();
   await captureState(page, 'event-repeats');

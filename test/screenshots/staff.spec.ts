@@ -81,10 +81,24 @@ test('editors', async ({ backend, openPhone }) => {
   await captureFallbackStates(page, 'editors', '/staff/churches/*/editors');
 });
 
+test('editors of a church with one owner', async ({ backend, openPhone }) => {
+  const church = await backend.createChurch();
+  const { staffUser } = await backend.signIn(church, church.editorEmail);
+  await backend.callAsOwner(church, 'DELETE', `/editors/${staffUser.id}`);
+  const staffSession = await backend.signIn(church);
+  const page = await openPhone(routes.editors(church.id), { staffSession });
+  await expect(page.getByText('Share the work')).toBeVisible();
+  await captureState(page, 'editors-empty');
+});
+
 test('account', async ({ backend, openPhone }) => {
   const church = await backend.createChurch({ name: 'St Anne’s' });
   const page = await openPhone(routes.staffAccount, { staffSession: await backend.signIn(church) });
   await captureContent(page, 'account', { isLong: true });
+  await getButton(page, 'Change name').click();
+  await captureState(page, 'account-name');
+  await getButton(page, 'Close').click();
+
   await getButton(page, 'Change password').click();
   await captureContent(page, 'account-password');
   await getButton(page, 'Close').click();
@@ -92,6 +106,8 @@ test('account', async ({ backend, openPhone }) => {
   await getButton(page, 'Delete account').click();
   await expect(page.getByText('You are the only owner')).toBeVisible();
   await captureState(page, 'account-last-owner');
+  await page.context().setOffline(true);
+  await captureState(page, 'account-offline');
 });
 
 test('staff without access', async ({ backend, openPhone }) => {

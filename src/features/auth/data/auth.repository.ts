@@ -13,6 +13,7 @@ import type {
   SignInResult,
 } from '@/api/generated/types.gen';
 import { invalidateAccount } from '@/features/staff/data/account.repository';
+import { deleteAllUnsentPosts } from '@/features/staff-posts/data/unsentPost.storage';
 import type { Services } from '@/services/types';
 import { clearStaffSession, saveStaffSession, useStaffSessionStore } from '@/store/staffSession';
 
@@ -49,7 +50,11 @@ export async function savePassword(body: PasswordUpdate): Promise<void> {
   void invalidateAccount();
 }
 
-export async function deleteOwnAccount({ secureStorage }: Services): Promise<void> {
+export async function deleteOwnAccount(
+  { secureStorage }: Services,
+  staffUserId: string,
+): Promise<void> {
   await deleteAccount();
   await clearStaffSession(secureStorage, { hasExpired: false });
+  await deleteAllUnsentPosts(staffUserId);
 }

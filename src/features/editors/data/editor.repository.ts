@@ -2,7 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 
 import { inviteEditor, listEditors, removeEditor, updateEditor } from '@/api/generated/sdk.gen';
 import type { StaffRole } from '@/api/generated/types.gen';
-import { buildStaffQueryKey, invalidateStaffChurch } from '@/features/staff/data/staffQueries';
+import { buildStaffQueryKey } from '@/features/staff/data/staffQueries';
 
 export function buildEditorsQuery(churchId: string) {
   return queryOptions({
@@ -13,15 +13,12 @@ export function buildEditorsQuery(churchId: string) {
 
 export async function inviteMember(churchId: string, email: string): Promise<void> {
   await inviteEditor({ path: { churchId }, body: { email } });
-  invalidateStaffChurch(churchId);
 }
 
 export async function saveMemberRole(churchId: string, staffUserId: string, role: StaffRole) {
   await updateEditor({ path: { churchId, staffUserId }, body: { role } });
-  invalidateStaffChurch(churchId);
 }
 
 export async function removeMember(churchId: string, staffUserId: string): Promise<void> {
   await removeEditor({ path: { churchId, staffUserId } });
-  invalidateStaffChurch(churchId);
 }

@@ -68,7 +68,7 @@ export function PasswordStep({ defaultEmail, onLinkSent }: PasswordStepProps) {
       message="For church staff. You don’t need an account to read the news."
     >
       {hasExpired && (
-        <Notice message="You’ve been signed out. Any post you were writing is still on this phone." />
+        <Notice message="You’ve been signed out. If you were writing a post or an event, sign in and open it again to carry on." />
       )}
       <VStack gap="lg">
         <TextField

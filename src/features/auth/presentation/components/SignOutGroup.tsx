@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Spinner } from '@/components/ui/Spinner';
 import { VStack } from '@/components/ui/Stack';
+import { useStaffUserId } from '@/features/staff/presentation/hooks/useStaffUserId';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/services/ServicesContext';
 import { askConfirmation } from '@/store/dialog';
@@ -19,6 +20,7 @@ import { AUTH_MESSAGES } from '../authMessages';
 /** The two ways to end a session: signing out, and deleting the account. */
 export function SignOutGroup() {
   const services = useServices();
+  const staffUserId = useStaffUserId();
   const isOnline = useIsOnline();
   const endSession = useMutation({
     mutationFn: () => signOut(services),
@@ -26,7 +28,7 @@ export function SignOutGroup() {
     onError: (error) => showToast(describeError(error), 'danger'),
   });
   const deletion = useMutation({
-    mutationFn: () => deleteOwnAccount(services),
+    mutationFn: () => deleteOwnAccount(services, staffUserId),
     onSuccess: () => showToast('Your account has been deleted'),
   });
 
@@ -43,7 +45,7 @@ export function SignOutGroup() {
     const isConfirmed = await askConfirmation({
       title: 'Delete your account?',
       message:
-        'You will leave the staff of every church. Your posts and events stay. This can’t be undone.',
+        'You will leave the staff of every church. Your posts and events stay, unless they are only on this phone. This can’t be undone.',
       confirmLabel: 'Delete account',
       isDestructive: true,
     });

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollScreen } from '@/components/ui/Screen';
+import { RestoredNotice } from '@/features/staff/presentation/components/RestoredNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { LogoEditor } from './LogoEditor';
@@ -14,7 +15,7 @@ import { useProfileForm } from '../hooks/useProfileForm';
 
 export function ProfileForm({ profile, header }: { profile: ChurchProfile; header: ReactNode }) {
   const isOnline = useIsOnline();
-  const { control, setPin, submitForm, isSaving } = useProfileForm(profile);
+  const { control, setPin, submitForm, isSaving, isRestored } = useProfileForm(profile);
   return (
     <ScrollScreen
       header={header}
@@ -26,6 +27,7 @@ export function ProfileForm({ profile, header }: { profile: ChurchProfile; heade
         </>
       }
     >
+      {isRestored && <RestoredNotice />}
       <LogoEditor profile={profile} control={control} />
       <AboutSection control={control} />
       <ContactSection control={control} />

@@ -4,6 +4,8 @@ import { useForm } from 'react-hook-form';
 
 import type { ErrorMessages } from '@/api/errorMessages';
 import type { ChurchProfile } from '@/api/generated/types.gen';
+import { useFormRecovery } from '@/features/staff/presentation/hooks/useFormRecovery';
+import { pickChangedValues } from '@/forms/changedValues';
 import { showServerErrors } from '@/forms/serverErrors';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { goBack } from '@/navigation/goBack';
@@ -12,7 +14,6 @@ import { showToast } from '@/store/toast';
 
 import { saveProfile } from '../../data/profile.repository';
 import {
-  buildChurchFields,
   buildProfileFormValues,
   isPinUnconfirmed,
   profileFormSchema,
@@ -45,9 +46,11 @@ export function useProfileForm(profile: ChurchProfile) {
     values: savedValues,
     resetOptions: { keepDirtyValues: true },
   });
+  const isRestored = useFormRecovery(form, 'profile');
   const allowExit = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
   const { mutate, isPending } = useMutation({
-    mutationFn: (values: ProfileFormValues) => saveProfile(profile.id, buildChurchFields(values)),
+    mutationFn: (values: ProfileFormValues) =>
+      saveProfile(profile.id, pickChangedValues(values, savedValues)),
     onError: (error) => showServerErrors(form, error, ERROR_MESSAGES),
   });
 
@@ -67,5 +70,5 @@ export function useProfileForm(profile: ChurchProfile) {
     form.setValue('pin', pinText, { shouldDirty: true, shouldValidate: true });
   }
 
-  return { control: form.control, setPin, submitForm, isSaving: isPending };
+  return { control: form.control, setPin, submitForm, isSaving: isPending, isRestored };
 }

@@ -1,40 +1,39 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { EditorSheet } from '@/components/ui/EditorSheet';
 import { EMAIL_INPUT_PROPS, TextField } from '@/components/ui/TextField';
+import { useEditorSheetMutation } from '@/features/staff/presentation/hooks/useEditorSheetMutation';
 import { useStaffChurch } from '@/features/staff/presentation/hooks/useStaffChurch';
 import { emailRule } from '@/forms/rules';
-import { showServerErrors } from '@/forms/serverErrors';
-import { showToast } from '@/store/toast';
 
 import { inviteMember } from '../../data/editor.repository';
+
+const ERROR_MESSAGES = { already_staff: 'This person is already on your staff.' };
 
 const invitationSchema = z.object({ email: emailRule });
 
 export function InviteSheet({ onClose }: { onClose: () => void }) {
   const church = useStaffChurch();
   const form = useForm({ resolver: zodResolver(invitationSchema), defaultValues: { email: '' } });
-  const invite = useMutation({
-    mutationFn: (email: string) => inviteMember(church.id, email),
-    onSuccess: () => {
-      onClose();
-      showToast('Invitation sent');
-    },
-    onError: (error) =>
-      showServerErrors(form, error, { already_staff: 'This person is already on your staff.' }),
-  });
+  const invitation = useEditorSheetMutation(form, ERROR_MESSAGES, onClose);
+
+  const submitForm = form.handleSubmit(({ email }) =>
+    invitation.mutate({
+      send: () => inviteMember(church.id, email),
+      successMessage: 'Invitation sent',
+    }),
+  );
 
   return (
     <EditorSheet
       title="Invite an editor"
       control={form.control}
       saveLabel="Send invitation"
-      isSaving={invite.isPending}
-      onSave={form.handleSubmit(({ email }) => invite.mutate(email))}
+      isSaving={invitation.isPending}
+      onSave={submitForm}
       onClose={onClose}
     >
       <TextField

@@ -1,16 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 
-import type { StaffMember, StaffRole } from '@/api/generated/types.gen';
+import type { StaffMember } from '@/api/generated/types.gen';
 import { EditorSheet } from '@/components/ui/EditorSheet';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { VStack } from '@/components/ui/Stack';
 import { ROLE_LABELS } from '@/features/staff/domain/roles';
 import { StaffIdentity } from '@/features/staff/presentation/components/StaffIdentity';
+import { useEditorSheetMutation } from '@/features/staff/presentation/hooks/useEditorSheetMutation';
 import { useStaffChurch } from '@/features/staff/presentation/hooks/useStaffChurch';
-import { showServerErrors } from '@/forms/serverErrors';
+import { useStaffUserId } from '@/features/staff/presentation/hooks/useStaffUserId';
 import { askConfirmation } from '@/store/dialog';
-import { showToast } from '@/store/toast';
 
 import { removeMember, saveMemberRole } from '../../data/editor.repository';
 
@@ -26,32 +25,23 @@ const MEMBER_MESSAGES = {
 
 interface MemberSheetProps {
   member: StaffMember;
-  isSelf: boolean;
   onClose: () => void;
 }
 
-export function MemberSheet({ member, isSelf, onClose }: MemberSheetProps) {
+export function MemberSheet({ member, onClose }: MemberSheetProps) {
   const church = useStaffChurch();
+  const isSelf = member.id === useStaffUserId();
   const form = useForm({ defaultValues: { role: member.role } });
   const { field } = useController({ control: form.control, name: 'role' });
+  const saving = useEditorSheetMutation(form, MEMBER_MESSAGES, onClose);
+  const removal = useEditorSheetMutation(form, MEMBER_MESSAGES, onClose);
 
-  function buildCallbacks(successMessage: string) {
-    return {
-      onSuccess() {
-        onClose();
-        showToast(successMessage);
-      },
-      onError: (error: unknown) => showServerErrors(form, error, MEMBER_MESSAGES),
-    };
-  }
-  const save = useMutation({
-    mutationFn: (role: StaffRole) => saveMemberRole(church.id, member.id, role),
-    ...buildCallbacks('Role saved'),
-  });
-  const removal = useMutation({
-    mutationFn: () => removeMember(church.id, member.id),
-    ...buildCallbacks(isSelf ? 'You have left the staff' : 'Removed from the staff'),
-  });
+  const submitForm = form.handleSubmit(({ role }) =>
+    saving.mutate({
+      send: () => saveMemberRole(church.id, member.id, role),
+      successMessage: 'Role saved',
+    }),
+  );
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -60,15 +50,19 @@ export function MemberSheet({ member, isSelf, onClose }: MemberSheetProps) {
       confirmLabel: isSelf ? 'Leave' : 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) removal.mutate();
+    if (!isConfirmed) return;
+    removal.mutate({
+      send: () => removeMember(church.id, member.id),
+      successMessage: isSelf ? 'You have left the staff' : 'Removed from the staff',
+    });
   }
 
   return (
     <EditorSheet
       title={isSelf ? 'Your role' : 'Their role'}
       control={form.control}
-      isSaving={save.isPending}
-      onSave={form.handleSubmit(({ role }) => save.mutate(role))}
+      isSaving={saving.isPending}
+      onSave={submitForm}
       deletion={{
         label: isSelf ? 'Leave the staff' : 'Remove from staff',
         isBusy: removal.isPending,

@@ -1,17 +1,18 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
 import type { ReaderList, StaffEventDetail } from '@/api/generated/types.gen';
 import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
-import { DetailHeader } from '@/components/ui/Headers';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { getDateInZone } from '@/features/events/domain/calendarDates';
 import { TargetListsField } from '@/features/lists/presentation/components/TargetListsField';
+import { RestoredNotice } from '@/features/staff/presentation/components/RestoredNotice';
 import { useStaffChurch } from '@/features/staff/presentation/hooks/useStaffChurch';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
@@ -24,18 +25,18 @@ import { buildEventValues, buildNewEventValues } from '../../domain/eventForm';
 import { useEventForm } from '../hooks/useEventForm';
 
 interface EventEditorProps {
-  title: string;
+  header: ReactNode;
   eventId: string;
   lists: ReaderList[];
   /** Absent for a new event. */
   event?: StaffEventDetail;
 }
 
-export function EventEditor({ title, eventId, lists, event }: EventEditorProps) {
+export function EventEditor({ header, eventId, lists, event }: EventEditorProps) {
   const church = useStaffChurch();
   const isOnline = useIsOnline();
   const today = getDateInZone(useNow(), church.timeZone);
-  const { form, submit, confirmDeletion, isDeleting } = useEventForm({
+  const { form, submitForm, confirmDeletion, isSaving, isDeleting, isRestored } = useEventForm({
     path: { churchId: church.id, eventId },
     lists,
     event,
@@ -45,19 +46,15 @@ export function EventEditor({ title, eventId, lists, event }: EventEditorProps) 
 
   const footer = (
     <>
-      <OfflineBanner detail="You can save when you’re back online." />
+      <OfflineBanner detail="Saving needs a connection." />
       <FormError control={control} />
-      <Button
-        label="Save event"
-        isBusy={form.formState.isSubmitting}
-        isDisabled={!isOnline}
-        onPress={submit}
-      />
+      <Button label="Save event" isBusy={isSaving} isDisabled={!isOnline} onPress={submitForm} />
     </>
   );
 
   return (
-    <ScrollScreen header={<DetailHeader title={title} />} footer={footer}>
+    <ScrollScreen header={header} footer={footer}>
+      {isRestored && <RestoredNotice />}
       <TextField control={control} name="title" label="Title" />
       {event && <EventDates event={event} />}
       {event?.recurrence && <Notice message="Changes to this event apply to all of its dates." />}
@@ -70,7 +67,7 @@ export function EventEditor({ title, eventId, lists, event }: EventEditorProps) 
         name="listIds"
         render={({ field, fieldState }) => (
           <TargetListsField
-            label="Lists"
+            label="Who is it for?"
             helper="People who follow these lists will see the event."
             lists={lists}
             value={field.value}

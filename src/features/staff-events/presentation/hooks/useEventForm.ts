@@ -6,6 +6,7 @@ import { type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
 import { describeError } from '@/api/errorMessages';
 import { hasErrorCode } from '@/api/errors';
 import type { ReaderList, StaffEvent } from '@/api/generated/types.gen';
+import { useFormRecovery } from '@/features/staff/presentation/hooks/useFormRecovery';
 import { showServerErrors } from '@/forms/serverErrors';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { goBack } from '@/navigation/goBack';
@@ -36,18 +37,21 @@ interface EventFormOptions {
 
 interface EventForm {
   form: UseFormReturn<EventFormValues>;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
   confirmDeletion: () => Promise<void>;
+  isSaving: boolean;
   isDeleting: boolean;
+  isRestored: boolean;
 }
 
 function askWhichVersionToKeep() {
   return askChoice({
-    title: 'Someone else changed this event',
-    message: 'They saved it while you were editing. Which version should be kept?',
+    title: 'This event has changed',
+    message:
+      'Someone else saved it while you were editing. Which version do you want? The other one will be lost.',
     actions: [
-      { label: 'Show their version', value: 'theirs', variant: 'primary' },
-      { label: 'Replace it with mine', value: 'mine', variant: 'destructive' },
+      { label: 'Use theirs', value: 'theirs', variant: 'primary' },
+      { label: 'Use mine', value: 'mine', variant: 'destructive' },
     ],
     cancelLabel: 'Keep editing',
   });
@@ -62,46 +66,54 @@ export function useEventForm({ path, lists, defaultValues, event }: EventFormOpt
   const form = useForm({ resolver: zodResolver(eventFormSchema), defaultValues });
   // The version that the form's values came from. A refetch of `event` must not advance it.
   const [baseVersion, setBaseVersion] = useState(event?.version ?? null);
+  const isRestored = useFormRecovery(form, `events/${event?.id ?? 'new'}`);
   const allowExit = useDiscardGuard(form.formState.isDirty);
 
-  function closeEditor(toastMessage: string): void {
-    showToast(toastMessage);
+  // Call it only from a callback of `mutate`: that does not run after an unmount, so a slow
+  // request cannot close another screen.
+  function closeEditor(): void {
     allowExit();
     goBack();
   }
 
-  async function resolveConflict(values: EventFormValues): Promise<void> {
+  async function resolveConflict(values: EventFormValues): Promise<boolean> {
     const latestEvent = await fetchStaffEvent(path);
     const choice = await askWhichVersionToKeep();
-    if (choice === 'mine') await saveValues(values, latestEvent.version);
+    if (choice === 'mine') return saveValues(values, latestEvent.version);
     if (choice === 'theirs') {
       form.reset(buildEventValues(latestEvent, lists));
       setBaseVersion(latestEvent.version);
     }
+    return false;
   }
 
-  async function saveValues(values: EventFormValues, version: number | null): Promise<void> {
+  /** Resolves to false if a conflict left `values` unsaved. */
+  async function saveValues(values: EventFormValues, version: number | null): Promise<boolean> {
     try {
       await saveEvent(path, buildEventInput(values), version);
-      closeEditor('Event saved');
+      showToast('Event saved');
+      return true;
     } catch (error) {
       if (!hasErrorCode(error, 'stale_version')) throw error;
-      await resolveConflict(values);
+      return resolveConflict(values);
     }
   }
 
-  const submit = form.handleSubmit(
-    (values) =>
-      saveValues(values, baseVersion).catch((error) => {
-        showServerErrors(form, error, EVENT_ERROR_MESSAGES);
-        if (hasErrorCode(error, 'invalid_input')) showToast(describeError(error), 'danger');
-      }),
+  const saving = useMutation({
+    mutationFn: (values: EventFormValues) => saveValues(values, baseVersion),
+    onError: (error) => {
+      showServerErrors(form, error, EVENT_ERROR_MESSAGES);
+      if (hasErrorCode(error, 'invalid_input')) showToast(describeError(error), 'danger');
+    },
+  });
+  const submitForm = form.handleSubmit(
+    (values) => saving.mutate(values, { onSuccess: (isSaved) => isSaved && closeEditor() }),
     reportInvalidForm,
   );
 
   const deletion = useMutation({
     mutationFn: () => removeEvent(path),
-    onSuccess: () => closeEditor('Event deleted'),
+    onSuccess: () => showToast('Event deleted'),
     onError: (error) => showToast(describeError(error, EVENT_ERROR_MESSAGES), 'danger'),
   });
 
@@ -113,8 +125,15 @@ export function useEventForm({ path, lists, defaultValues, event }: EventFormOpt
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate();
+    if (isConfirmed) deletion.mutate(undefined, { onSuccess: closeEditor });
   }
 
-  return { form, submit, confirmDeletion, isDeleting: deletion.isPending };
+  return {
+    form,
+    submitForm,
+    confirmDeletion,
+    isSaving: saving.isPending,
+    isDeleting: deletion.isPending,
+    isRestored,
+  };
 }

@@ -2,15 +2,15 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 
 import { DetailHeader } from '@/components/ui/Headers';
-import { QueryFallback } from '@/components/ui/QueryFallback';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useStaffListsQuery } from '@/features/lists/presentation/hooks/useStaffListsQuery';
+import { EditorFallback } from '@/features/staff/presentation/components/EditorFallback';
 import { useStaffChurch } from '@/features/staff/presentation/hooks/useStaffChurch';
 
 import { buildStaffEventQuery } from '../../data/event.repository';
 import { EventEditor } from '../components/EventEditor';
 
-const TITLE = 'Edit event';
+const header = <DetailHeader title="Edit event" isClose />;
 
 export function EditEventScreen() {
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
@@ -21,11 +21,11 @@ export function EditEventScreen() {
   const { data: event } = eventQuery;
 
   if (lists && event) {
-    return <EventEditor title={TITLE} eventId={eventId} lists={lists} event={event} />;
+    return <EventEditor header={header} eventId={eventId} lists={lists} event={event} />;
   }
   return (
-    <ScrollScreen header={<DetailHeader title={TITLE} />}>
-      <QueryFallback query={event ? listsQuery : eventQuery} />
+    <ScrollScreen header={header}>
+      <EditorFallback itemName="event" query={event ? listsQuery : eventQuery} />
     </ScrollScreen>
   );
 }

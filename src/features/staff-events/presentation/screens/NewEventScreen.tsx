@@ -2,14 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { DetailHeader } from '@/components/ui/Headers';
-import { QueryFallback } from '@/components/ui/QueryFallback';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { useStaffListsQuery } from '@/features/lists/presentation/hooks/useStaffListsQuery';
+import { EditorFallback } from '@/features/staff/presentation/components/EditorFallback';
 import { useStaffChurch } from '@/features/staff/presentation/hooks/useStaffChurch';
 
 import { EventEditor } from '../components/EventEditor';
 
-const TITLE = 'New event';
+const header = <DetailHeader title="New event" isClose />;
 
 export function NewEventScreen() {
   const listsQuery = useStaffListsQuery(useStaffChurch().id);
@@ -17,11 +17,11 @@ export function NewEventScreen() {
   const [eventId] = useState(() => randomUUID());
 
   if (listsQuery.data) {
-    return <EventEditor title={TITLE} eventId={eventId} lists={listsQuery.data} />;
+    return <EventEditor header={header} eventId={eventId} lists={listsQuery.data} />;
   }
   return (
-    <ScrollScreen header={<DetailHeader title={TITLE} />}>
-      <QueryFallback query={listsQuery} />
+    <ScrollScreen header={header}>
+      <EditorFallback itemName="event" query={listsQuery} />
     </ScrollScreen>
   );
 }

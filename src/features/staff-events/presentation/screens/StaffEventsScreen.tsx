@@ -13,7 +13,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { DetailHeader } from '@/components/ui/Headers';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryFallback } from '@/components/ui/QueryFallback';
-import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { VStack } from '@/components/ui/Stack';
 import { getDateInZone } from '@/features/events/domain/calendarDates';
@@ -60,13 +59,16 @@ export function StaffEventsScreen() {
   const query = useInfiniteQuery(buildStaffEventsQuery(church.id, period));
   const refreshControl = usePullToRefresh(query.refetch);
   const events = query.data?.pages.flatMap((page) => page.items);
-  const openNewEvent = () => router.push(routes.newEvent(church.id));
+  const loadNextPage = () => query.fetchNextPage({ cancelRefetch: false });
 
-  const addButton = (
-    <RoundButton label="New event" icon={Plus} color="accent" onPress={openNewEvent} />
-  );
   const listHeader = (
-    <VStack gap="md" style={styles.listHeader}>
+    <VStack gap="xl" style={styles.listHeader}>
+      {events && <OfflineBanner detail="This list may be out of date." />}
+      <Button
+        label="Add an event"
+        icon={Plus}
+        onPress={() => router.push(routes.newEvent(church.id))}
+      />
       <ChipRow label="Show events that are">
         <Chip
           label="Upcoming"
@@ -75,25 +77,30 @@ export function StaffEventsScreen() {
         />
         <Chip label="Past" isSelected={period === 'past'} onPress={() => setPeriod('past')} />
       </ChipRow>
-      {events && <OfflineBanner detail="This list may be out of date." />}
     </VStack>
-  );
-  const emptyState = (
-    <EmptyState icon={CalendarDays} {...EMPTY_TEXTS[period]}>
-      {period === 'upcoming' && <Button label="Add an event" icon={Plus} onPress={openNewEvent} />}
-    </EmptyState>
   );
 
   return (
-    <Screen header={<DetailHeader title="Events" actions={addButton} />}>
+    <Screen header={<DetailHeader title="Events" />}>
       <CardList
         data={events ?? []}
         keyExtractor={(event) => event.id}
         renderItem={({ item }) => <StaffEventCard event={item} today={today} />}
         refreshControl={refreshControl}
-        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={query.hasNextPage && !query.isFetchNextPageError ? loadNextPage : undefined}
         ListHeaderComponent={listHeader}
-        ListEmptyComponent={events ? emptyState : <QueryFallback query={query} />}
+        ListEmptyComponent={
+          events ? (
+            <EmptyState icon={CalendarDays} {...EMPTY_TEXTS[period]} />
+          ) : (
+            <QueryFallback query={query} />
+          )
+        }
+        ListFooterComponent={
+          query.isFetchNextPageError ? (
+            <QueryFallback query={{ ...query, refetch: loadNextPage }} />
+          ) : null
+        }
       />
     </Screen>
   );

@@ -9,6 +9,7 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScrollScreen } from '@/components/ui/Screen';
 import { VStack } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
+import { RestoredNotice } from '@/features/staff/presentation/components/RestoredNotice';
 
 import { AttachmentsField } from './AttachmentsField';
 import { BodyField } from './BodyField';
@@ -56,9 +57,7 @@ export function PostEditor({ opened, header }: { opened: OpenedEdit; header: Rea
       footer={<EditorFooter control={control} status={status} save={save} uploads={uploads} />}
     >
       <OfflineBanner detail="Keep writing: your text is safe on this phone." />
-      {opened.isRestored && (
-        <Notice tone="success" message="We kept what you were writing, so you can carry on." />
-      )}
+      {opened.isRestored && <RestoredNotice />}
       {statusNotice && <Notice message={statusNotice} />}
       {/* A change that is made during a save would be lost when the editor closes. */}
       <VStack

@@ -1,14 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import FileX from 'lucide-react-native/icons/file-x';
 import { useId } from 'react';
 
-import { hasErrorCode } from '@/api/errors';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { DetailHeader } from '@/components/ui/Headers';
-import { QueryFallback } from '@/components/ui/QueryFallback';
 import { ScrollScreen } from '@/components/ui/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { EditorFallback } from '@/features/staff/presentation/components/EditorFallback';
 import { useStaffChurch } from '@/features/staff/presentation/hooks/useStaffChurch';
 
 import { openPostEdit } from '../../data/postEdit.repository';
@@ -34,16 +30,7 @@ export function PostEditorScreen() {
   if (query.data) return <PostEditor opened={query.data} header={header} />;
   return (
     <ScrollScreen header={header}>
-      {hasErrorCode(query.error, 'not_found') ? (
-        <EmptyState
-          icon={FileX}
-          tone="neutral"
-          title="This post has been deleted"
-          message="Go back to see your other posts."
-        />
-      ) : (
-        <QueryFallback query={query} skeleton={<Skeleton cardCount={2} lineCount={3} />} />
-      )}
+      <EditorFallback query={query} itemName="post" />
     </ScrollScreen>
   );
 }

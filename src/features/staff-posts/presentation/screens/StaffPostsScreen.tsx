@@ -81,7 +81,8 @@ export function StaffPostsScreen() {
           />
         )}
         refreshControl={refreshControl}
-        onEndReached={loadOlderPosts}
+        // Each render repeats the call at the end of the list, so a failed page would loop.
+        onEndReached={postsQuery.isFetchNextPageError ? undefined : loadOlderPosts}
         ListHeaderComponent={
           <VStack gap="xl" style={styles.header}>
             {posts && <OfflineBanner detail="You can still write, and publish later." />}
@@ -105,7 +106,6 @@ export function StaffPostsScreen() {
         ListFooterComponent={
           <FeedFooter
             feed={{
-              posts: [],
               hasOlderPosts: postsQuery.hasNextPage,
               isLoadingOlderPosts: postsQuery.isFetchingNextPage,
               olderPostsError: postsQuery.isFetchNextPageError ? postsQuery.error : null,
