@@ -25,7 +25,7 @@ export interface SecureStorage {
 export interface Connectivity {
   /** Reports whether the server is reachable. Returns a function that unsubscribes. */
   subscribe(listener: (isOnline: boolean) => void): () => void;
-  /** Checks the server now, without waiting for the next periodic check. */
+  /** Checks the server now, unless a check is in progress. */
   refresh(): void;
 }
 
