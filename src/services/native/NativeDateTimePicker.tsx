@@ -1,7 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -17,36 +17,47 @@ const CONVERSIONS = {
   time: { parse: (value: string) => parseISO(`2025-01-08T${value}`), pattern: 'HH:mm' },
 };
 
-export function NativeDateTimePicker(props: DateTimePickerProps) {
-  const { title, mode, value, onConfirm, onCancel } = props;
-  const { colors, isDark } = useTheme();
-  const [selectedDate, setSelectedDate] = useState(() => CONVERSIONS[mode].parse(value));
-  const confirmDate = (date: Date) => onConfirm(format(date, CONVERSIONS[mode].pattern));
+/** The library's component reopens its dialog on every render, which resets the selection. */
+function AndroidDateTimePicker({ mode, value, onConfirm, onCancel }: DateTimePickerProps) {
+  const { parse, pattern } = CONVERSIONS[mode];
+  const confirmDate = useEffectEvent((date: Date) => onConfirm(format(date, pattern)));
+  const cancel = useEffectEvent(onCancel);
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode={mode}
-        value={selectedDate}
-        onValueChange={(_event, date) => confirmDate(date)}
-        onDismiss={onCancel}
-      />
-    );
-  }
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: parse(value),
+      onValueChange: (_event, date) => confirmDate(date),
+      onDismiss: () => cancel(),
+      onError: () => cancel(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, parse, value]);
+  return null;
+}
+
+function IosDateTimePicker({ title, mode, value, onConfirm, onCancel }: DateTimePickerProps) {
+  const { parse, pattern } = CONVERSIONS[mode];
+  const { colors, isDark } = useTheme();
+  const [selectedDate, setSelectedDate] = useState(() => parse(value));
   return (
     <Sheet
       title={title}
       onClose={onCancel}
-      footer={<Button label="Done" onPress={() => confirmDate(selectedDate)} />}
+      footer={<Button label="Done" onPress={() => onConfirm(format(selectedDate, pattern))} />}
     >
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={selectedDate}
         accentColor={colors.accent}
+        style={{ alignSelf: 'center' }}
         themeVariant={isDark ? 'dark' : 'light'}
         onValueChange={(_event, date) => setSelectedDate(date)}
       />
     </Sheet>
   );
 }
+
+export const NativeDateTimePicker =
+  Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker;

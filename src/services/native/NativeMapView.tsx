@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import MapView, { Marker } from 'react-native-maps';
 
 import { useTheme } from '@/theme/ThemeProvider';
@@ -11,12 +11,14 @@ const SPAN_DEGREES = 0.0055;
 export function NativeMapView({ latitude, longitude, onPinMove }: MapViewProps) {
   const { colors } = useTheme();
   const map = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
   const isEditable = onPinMove !== undefined;
 
-  // Moving the camera, and not setting `region`, keeps the zoom level that the user chose.
+  // Moving the camera, and not setting `region`, keeps the zoom level that the user chose. Until
+  // the map is ready, iOS has not applied `initialRegion`, and that level shows the whole world.
   useEffect(() => {
-    map.current?.animateCamera({ center: { latitude, longitude } });
-  }, [latitude, longitude]);
+    if (isReady) map.current?.animateCamera({ center: { latitude, longitude } });
+  }, [isReady, latitude, longitude]);
 
   return (
     <MapView
@@ -33,6 +35,7 @@ export function NativeMapView({ latitude, longitude, onPinMove }: MapViewProps) 
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
+      onMapReady={() => setIsReady(true)}
       onPress={({ nativeEvent }) => onPinMove?.(nativeEvent.coordinate)}
     >
       <Marker

@@ -147,8 +147,15 @@ test.each([
   expect(onPinMove).toHaveBeenCalledWith(NEW_POSITION);
 });
 
+test('does not move the camera before the map is ready', () => {
+  render(buildMap(POSITION));
+
+  expect(mockNativeMethods.animateCamera).not.toHaveBeenCalled();
+});
+
 test('centres the camera on a pin that has moved', () => {
   render(buildMap(POSITION));
+  fireEvent(screen.getByLabelText('MapView'), 'mapReady');
 
   screen.rerender(buildMap(NEW_POSITION));
 

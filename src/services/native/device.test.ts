@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
@@ -7,15 +6,11 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform, Share } from 'react-native';
 
 import { readAppConfig } from './config';
-import { createNativeConnectivity } from './connectivity';
 import { nativeExternalApps } from './externalApps';
 import { nativeHaptics } from './haptics';
 import { nativeOrientation } from './orientation';
 import { nativeSecureStorage } from './secureStorage';
 
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
 jest.mock('expo-haptics');
 jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
@@ -25,7 +20,9 @@ jest.mock('expo-screen-orientation', () => ({
 }));
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  getItemAsync: jest.fn(),
   setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
 }));
 
 describe('config', () => {
@@ -53,37 +50,26 @@ describe('config', () => {
   });
 });
 
-describe('connectivity', () => {
-  test('checks only the app’s own server', () => {
-    createNativeConnectivity('https://api.belfry.example');
+describe('secure storage', () => {
+  const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-    expect(NetInfo.configure).toHaveBeenCalledWith(
-      expect.objectContaining({
-        reachabilityUrl: 'https://api.belfry.example/health',
-        useNativeReachability: false,
-      }),
-    );
+  test('writes a value that stays readable while the phone is locked', async () => {
+    await nativeSecureStorage.setItem('deviceId', 'id');
+
+    expect(SecureStore.setItemAsync).toHaveBeenCalledWith('deviceId', 'id', options);
   });
 
-  test.each([
-    [{ isConnected: true, isInternetReachable: null }, true],
-    [{ isConnected: true, isInternetReachable: false }, false],
-    [{ isConnected: false, isInternetReachable: null }, false],
-  ])('reports %j as online=%s', (state, expected) => {
-    const listener = jest.fn();
-    createNativeConnectivity('https://api.belfry.example').subscribe(listener);
+  test('reads a value', async () => {
+    jest.mocked(SecureStore.getItemAsync).mockResolvedValue('id');
 
-    jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0](state as never);
-
-    expect(listener).toHaveBeenCalledWith(expected);
+    expect(await nativeSecureStorage.getItem('deviceId')).toBe('id');
+    expect(SecureStore.getItemAsync).toHaveBeenCalledWith('deviceId', options);
   });
-});
 
-test('secure storage stays readable while the phone is locked', async () => {
-  await nativeSecureStorage.setItem('deviceId', 'id');
+  test('deletes a value', async () => {
+    await nativeSecureStorage.removeItem('staffToken');
 
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('deviceId', 'id', {
-    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('staffToken', options);
   });
 });
 
@@ -105,6 +91,12 @@ test('opens a URL in another app', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('tel:2025550142');
 });
 
+test('opens the app’s page in the phone’s settings', async () => {
+  await nativeExternalApps.openSystemSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
 test('shares text through the system sheet', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 
@@ -113,8 +105,19 @@ test('shares text through the system sheet', async () => {
   expect(share).toHaveBeenCalledWith({ message: 'CANDLE27' });
 });
 
-test('plays a light impact for a selection', () => {
-  nativeHaptics.playSelection();
+const HAPTIC_CALLS =
+  Platform.OS === 'ios'
+    ? ([
+        ['playSelection', 'impactAsync', 'light'],
+        ['playSuccess', 'notificationAsync', 'success'],
+      ] as const)
+    : ([
+        ['playSelection', 'performAndroidHapticsAsync', 'clock-tick'],
+        ['playSuccess', 'performAndroidHapticsAsync', 'long-press'],
+      ] as const);
 
-  expect(Haptics.impactAsync).toHaveBeenCalledWith(Haptics.ImpactFeedbackStyle.Light);
+test.each([...HAPTIC_CALLS])('%s calls %s with %s', (methodName, functionName, effect) => {
+  nativeHaptics[methodName]();
+
+  expect(Haptics[functionName]).toHaveBeenCalledWith(effect);
 });

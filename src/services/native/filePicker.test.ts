@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { contentsByUri } from '@test/fakes/expoFileSystem';
 
@@ -37,10 +38,18 @@ function stubPickedPhoto(fileName: string, content: string): void {
     .mockResolvedValue({ canceled: false, assets: [{ ...asset, width: 4, height: 3 }] });
 }
 
+async function pickPhotos(maxCount: number) {
+  const files = nativeFilePicker.pickPhotos(maxCount);
+  await jest.runAllTimersAsync();
+  return files;
+}
+
+jest.useFakeTimers();
+
 test('asks the photo library for compatible images, up to the given count', async () => {
   stubPickedPhoto('photo.jpg', JPEG_CONTENT);
 
-  await nativeFilePicker.pickPhotos(3);
+  await pickPhotos(3);
 
   expect(launchImageLibraryAsync).toHaveBeenCalledWith({
     mediaTypes: 'images',
@@ -50,10 +59,20 @@ test('asks the photo library for compatible images, up to the given count', asyn
   });
 });
 
+test('waits for the picker to close only on iOS', async () => {
+  stubPickedPhoto('photo.jpg', JPEG_CONTENT);
+  const onPicked = jest.fn();
+
+  void nativeFilePicker.pickPhotos(1).then(onPicked);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(onPicked).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+});
+
 test('returns a JPEG unchanged, with its size on disk', async () => {
   stubPickedPhoto('photo.jpg', JPEG_CONTENT);
 
-  expect(await nativeFilePicker.pickPhotos(1)).toEqual([
+  expect(await pickPhotos(1)).toEqual([
     { uri: PICKED_URI, name: 'photo.jpg', type: 'image/jpeg', size: 4 },
   ]);
 });
@@ -61,7 +80,7 @@ test('returns a JPEG unchanged, with its size on disk', async () => {
 test.each(['photo.jpg', 'photo.HEIC'])('converts HEIC bytes named %s to JPEG', async (name) => {
   stubPickedPhoto(name, HEIC_CONTENT);
 
-  const files = await nativeFilePicker.pickPhotos(1);
+  const files = await pickPhotos(1);
 
   expect(ImageManipulator.manipulate).toHaveBeenCalledWith(PICKED_URI);
   expect(mockSaveImage).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.9 });
@@ -72,7 +91,7 @@ test('returns the original of a photo that cannot be converted', async () => {
   stubPickedPhoto('photo.heic', HEIC_CONTENT);
   mockSaveImage.mockRejectedValueOnce(new Error('Out of memory'));
 
-  expect(await nativeFilePicker.pickPhotos(1)).toMatchObject([{ uri: PICKED_URI }]);
+  expect(await pickPhotos(1)).toMatchObject([{ uri: PICKED_URI }]);
 });
 
 test('keeps the name of a document, and gives it a type if it has none', async () => {
@@ -96,6 +115,6 @@ test('returns no files when a picker is cancelled', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await nativeFilePicker.pickPhotos(1)).toEqual([]);
+  expect(await pickPhotos(1)).toEqual([]);
   expect(await nativeFilePicker.pickDocuments()).toEqual([]);
 });

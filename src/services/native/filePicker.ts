@@ -5,9 +5,11 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { FilePicker, PickedFile } from '../files';
 
+const IOS_DISMISSAL_MS = 600;
 const HEADER_BYTES = 12;
 const JPEG_QUALITY = 0.9;
 // HEIC and AVIF, WebP, and GIF: images that the phone decodes and the server does not accept.
@@ -54,6 +56,11 @@ async function prepareFiles(assets: PickerAsset[]): Promise<PickedFile[]> {
   return files;
 }
 
+/** iOS reports the selection before its picker has closed, and drops a `Sheet` opened meanwhile. */
+async function waitForDismissal(): Promise<void> {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_MS));
+}
+
 export const nativeFilePicker: FilePicker = {
   async pickPhotos(maxCount) {
     const { assets } = await launchImageLibraryAsync({
@@ -62,6 +69,7 @@ export const nativeFilePicker: FilePicker = {
       selectionLimit: maxCount,
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
+    await waitForDismissal();
     return prepareFiles(
       (assets ?? []).map(({ uri, fileName, mimeType }) => ({
         uri,
