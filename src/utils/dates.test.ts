@@ -8,6 +8,12 @@ test.each([
   expect(convertToWallClock(instant, timeZone)).toBe(expected);
 });
 
+test('converts in the phone’s own time zone when it does not know the given one', () => {
+  expect(convertToWallClock(new Date(2027, 0, 20, 18, 30), 'Europe/Unknown')).toBe(
+    '2027-01-20T18:30',
+  );
+});
+
 test.each(['2027-12-25', '2027-12-25T00:00', '2027-12-25T23:59'])(
   'formats %s on its own day in any process time zone',
   (wallClock) => {

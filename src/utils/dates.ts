@@ -22,9 +22,22 @@ export type DateStyle = keyof typeof STYLES;
 // Constructing a formatter calls into the platform, and takes milliseconds on a slow phone.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+/** A phone rejects a zone name that is newer than its system, such as `Europe/Kyiv`. */
+function createFormatter(
+  options: Intl.DateTimeFormatOptions,
+  locale?: string,
+): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat(locale, options);
+  } catch {
+    // Most readers are in their church's zone, so the phone's own is the closest substitute.
+    return new Intl.DateTimeFormat(locale, { ...options, timeZone: undefined });
+  }
+}
+
 function getFormatter(options: Intl.DateTimeFormatOptions, locale?: string): Intl.DateTimeFormat {
   const key = JSON.stringify([options, locale]);
-  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  const formatter = formatters.get(key) ?? createFormatter(options, locale);
   formatters.set(key, formatter);
   return formatter;
 }

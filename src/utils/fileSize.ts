@@ -1,3 +1,5 @@
+import { formatNumber } from './text';
+
 const KILOBYTE = 1024;
 export const MEGABYTE = 1024 * KILOBYTE;
 
@@ -5,5 +7,5 @@ export const MEGABYTE = 1024 * KILOBYTE;
 export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / KILOBYTE);
   if (kilobytes < 1000) return `${kilobytes} KB`;
-  return `${(Math.ceil((sizeBytes * 10) / MEGABYTE) / 10).toLocaleString()} MB`;
+  return `${formatNumber(Math.ceil((sizeBytes * 10) / MEGABYTE) / 10)} MB`;
 }

@@ -1,6 +1,13 @@
+// On Hermes, `toLocaleString` constructs a platform formatter for every call.
+const numberFormatter = new Intl.NumberFormat();
+
+export function formatNumber(value: number): string {
+  return numberFormatter.format(value);
+}
+
 /** Returns `1 post` or `2 posts`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins the parts that are not empty. */

@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStyles } from '@/theme/createStyles';
 import { radii, sizes, spacing } from '@/theme/metrics';
+import { formatNumber } from '@/utils/text';
 
 import { AppText } from './AppText';
 import { HStack, VStack } from './Stack';
@@ -30,7 +31,7 @@ export function Field({ label, isOptional, helper, error, counter, children }: F
         </AppText>
         {counter && (
           <AppText variant="caption" color={counter.count > counter.limit ? 'danger' : 'textMuted'}>
-            {`${counter.count.toLocaleString()} / ${counter.limit.toLocaleString()}`}
+            {`${formatNumber(counter.count)} / ${formatNumber(counter.limit)}`}
           </AppText>
         )}
       </HStack>

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/metrics';
@@ -69,9 +69,16 @@ function OptionList(props: Pick<SelectFieldProps, 'options' | 'value' | 'onChang
   const { options, value, onChange } = props;
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const matches = options.filter(({ label, subtitle = '', keywords = '' }) =>
-    normalizeText(`${label} ${subtitle} ${keywords}`).includes(normalizeText(query)),
+  // Normalizing calls into the platform, which is too slow for hundreds of options per keystroke.
+  const searchTexts = useMemo(
+    () =>
+      options.map(({ label, subtitle = '', keywords = '' }) =>
+        normalizeText(`${label} ${subtitle} ${keywords}`),
+      ),
+    [options],
   );
+  const normalizedQuery = normalizeText(query);
+  const matches = options.filter((_option, index) => searchTexts[index]?.includes(normalizedQuery));
   const isSelected = (option: SelectOption) => option.value === value;
   return (
     <VStack fills>

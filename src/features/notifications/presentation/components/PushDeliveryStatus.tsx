@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { IconText } from '@/components/ui/IconText';
 import { HStack } from '@/components/ui/Stack';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { formatCount } from '@/utils/text';
+import { formatCount, formatNumber } from '@/utils/text';
 
 import { usePushDelivery } from '../hooks/usePushDelivery';
 
@@ -51,7 +51,7 @@ function PushReach({ post }: { post: StaffPost }) {
     <IconText
       icon={BellRing}
       color={reachedCount >= recipientCount ? 'success' : 'textMuted'}
-      text={`Reached ${reachedCount.toLocaleString()} of ${formatCount(recipientCount, 'phone')}`}
+      text={`Reached ${formatNumber(reachedCount)} of ${formatCount(recipientCount, 'phone')}`}
     />
   );
 }
