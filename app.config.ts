@@ -51,11 +51,14 @@ export default function buildConfig({ projectRoot }: ConfigContext): ExpoConfig 
         backgroundColor: brand.iconBackgroundColor,
       },
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-      // The template and libraries declare these; the system pickers need none of them.
+      // The template and libraries declare these, and the app uses none of them.
       blockedPermissions: [
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
+        'com.google.android.c2dm.permission.RECEIVE',
       ],
     },
     extra: {
@@ -64,7 +67,7 @@ export default function buildConfig({ projectRoot }: ConfigContext): ExpoConfig 
       hasAndroidMapsKey: androidGoogleMapsApiKey !== undefined,
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-asset',
       'expo-background-task',
       'expo-localization',

@@ -1,9 +1,26 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
+import { dependencies } from '../package.json';
+
 const PROJECT_FILES = ['app.config.ts', 'package.json', 'brands', 'config', 'src/theme'];
+
+function listPermissions(manifest: string): { name: string; isRemoved: boolean }[] {
+  const matches = manifest.matchAll(/<uses-permission\s[^>]*?android:name="[\w.]+\.(\w+)"[^>]*>/g);
+  return [...matches].map(([element, name = '']) => ({
+    name,
+    isRemoved: element.includes('tools:node="remove"'),
+  }));
+}
+
+function readLibraryManifests(): string[] {
+  return Object.keys(dependencies)
+    .map((name) => join('node_modules', name, 'android/src/main/AndroidManifest.xml'))
+    .filter((path) => existsSync(path))
+    .map((path) => readFileSync(path, 'utf8'));
+}
 
 describe.each([
   { brandName: 'belfry', appName: 'Belfry', scheme: 'belfry', iosProject: 'Belfry' },
@@ -33,15 +50,33 @@ describe.each([
   afterAll(() => rmSync(projectDirectory, { recursive: true }));
 
   test('declares exactly the Android permissions that the app uses', () => {
-    const matches = readManifest().matchAll(/<uses-permission android:name="[\w.]+\.(\w+)"\/>/g);
+    const permissions = listPermissions(readManifest()).filter(({ isRemoved }) => !isRemoved);
 
-    expect([...matches].map(([, name]) => name)).toEqual([
+    expect(permissions.map(({ name }) => name)).toEqual([
       'INTERNET',
       'READ_CALENDAR',
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
       'WRITE_CALENDAR',
     ]);
+  });
+
+  test('admits exactly the expected permissions from its libraries’ manifests', () => {
+    const declaredOrRemovedNames = listPermissions(readManifest()).map(({ name }) => name);
+
+    const mergedNames = readLibraryManifests()
+      .flatMap(listPermissions)
+      .map(({ name }) => name)
+      .filter((name) => !declaredOrRemovedNames.includes(name));
+
+    expect(new Set(mergedNames)).toEqual(
+      new Set([
+        'ACCESS_NETWORK_STATE',
+        'ACCESS_WIFI_STATE',
+        'POST_NOTIFICATIONS',
+        'RECEIVE_BOOT_COMPLETED',
+      ]),
+    );
   });
 
   test('has exactly the iOS usage strings that the app needs', () => {
