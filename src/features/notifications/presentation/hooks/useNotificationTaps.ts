@@ -1,4 +1,4 @@
-import { router, usePathname, useSegments } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useFollows } from '@/features/subscriptions/presentation/hooks/useFollows';
@@ -12,7 +12,6 @@ import { getTargetRoute } from '../../domain/notification';
 export function useNotificationTaps(): void {
   const { notifier } = useServices();
   const pathname = usePathname();
-  const segments: string[] = useSegments();
   // The launch screen's redirect would replace a screen that was opened before it.
   const isRedirecting = useFollows().length > 0 && pathname === '/';
 
@@ -20,9 +19,6 @@ export function useNotificationTaps(): void {
     const homeRoute = routes.churchHome(target.churchId);
     const route = getTargetRoute(target);
     if (route === pathname) return;
-    // expo-router treats a push from one church's tabs to another's as a change of tab.
-    const isOnOtherChurchTab = segments.includes('(tabs)') && !pathname.startsWith(homeRoute);
-    if (isOnOtherChurchTab) router.push(routes.myChurches);
     if (homeRoute !== pathname) router.push(homeRoute);
     if (route) router.push(route);
   });
