@@ -12,7 +12,12 @@ export function StackLayout() {
   const { colors } = useTheme();
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: colors.background },
+        // From iOS 26 a swipe anywhere goes back, which conflicts with the month and photo gestures.
+        fullScreenGestureEnabled: false,
+      }}
     />
   );
 }

@@ -27,7 +27,13 @@ export function Dialog({ dialog }: { dialog: OpenDialog }) {
 
   return (
     <Animated.View entering={FadeIn.duration(durations.fast)} style={styles.scrim}>
-      <View role="alertdialog" aria-modal aria-label={title} style={styles.panel}>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={() => close(null)}
+        style={styles.panel}
+      >
         <ScrollView contentContainerStyle={styles.content}>
           <VStack gap="sm">
             <AppText variant="sectionTitle" role="heading">

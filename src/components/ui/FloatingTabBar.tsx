@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/theme/createStyles';
@@ -38,7 +38,7 @@ export function FloatingTabBar({ tabs, accessory }: { tabs: Tab[]; accessory?: R
       <View role="tablist" style={styles.capsule}>
         <BlurView tint={isDark ? 'dark' : 'light'} intensity={80} style={styles.backdrop} />
         <View style={[styles.backdrop, styles.frost]} />
-        {tabs.map(({ label, icon, isSelected, onPress }) => {
+        {tabs.map(({ label, icon, isSelected, onPress }, index) => {
           const color = isSelected ? 'accent' : 'textMuted';
           return (
             <Touchable
@@ -46,6 +46,8 @@ export function FloatingTabBar({ tabs, accessory }: { tabs: Tab[]; accessory?: R
               label={label}
               role="tab"
               aria-selected={isSelected}
+              // VoiceOver does not speak the `tab` role.
+              aria-valuetext={Platform.select({ ios: `tab, ${index + 1} of ${tabs.length}` })}
               onPress={onPress}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >

@@ -23,7 +23,7 @@ const CLOSE_VELOCITY = 1000;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
-  /** Called for the X, the scrim, a downward drag and Android's back key. */
+  /** Called for the X, the scrim, a downward drag, Android's back key and VoiceOver's escape. */
   onClose: () => void;
   footer?: ReactNode;
   /** The sheet takes its full height, and `children` scroll by themselves. */
@@ -74,9 +74,12 @@ export function Sheet({ title, onClose, footer, hasOwnList, children }: SheetPro
           />
           <KeyboardAvoidingView
             behavior="padding"
+            // The keyboard covers the bottom inset that the panel already has as padding.
+            keyboardVerticalOffset={-bottom}
             style={[styles.frame, { marginTop: top + spacing.xxl }]}
           >
             <Animated.View
+              onAccessibilityEscape={onClose}
               style={[
                 styles.panel,
                 hasOwnList && styles.fullPanel,

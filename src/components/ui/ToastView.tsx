@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,31 +33,30 @@ export function ToastView({ toast }: { toast: Toast }) {
   }, [toast]);
 
   return (
-    <Animated.View
-      role="status"
-      entering={FadeIn.duration(durations.normal)}
-      style={[
-        styles.toast,
-        {
-          bottom: bottom + sizes.tabBar + spacing.xxxl,
-          borderColor: colors[foreground],
-          backgroundColor: colors[background],
-        },
-      ]}
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[styles.frame, { bottom: bottom + sizes.tabBar + spacing.xxxl }]}
     >
-      <Icon icon={toast.tone === 'success' ? CircleCheck : CircleAlert} color={foreground} />
-      <AppText variant="label" color={foreground}>
-        {toast.message}
-      </AppText>
-    </Animated.View>
+      <Animated.View
+        role="status"
+        entering={FadeIn.duration(durations.normal)}
+        style={[
+          styles.toast,
+          { borderColor: colors[foreground], backgroundColor: colors[background] },
+        ]}
+      >
+        <Icon icon={toast.tone === 'success' ? CircleCheck : CircleAlert} color={foreground} />
+        <AppText variant="label" color={foreground}>
+          {toast.message}
+        </AppText>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createStyles(({ gutter, shadows }) => ({
+  frame: { position: 'absolute', left: gutter, right: gutter, pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    left: gutter,
-    right: gutter,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -66,6 +66,5 @@ const useStyles = createStyles(({ gutter, shadows }) => ({
     borderRadius: radii.hero,
     borderWidth: 1,
     boxShadow: shadows.floating,
-    pointerEvents: 'none',
   },
 }));

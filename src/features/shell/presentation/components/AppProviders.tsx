@@ -18,7 +18,8 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
       <QueryClientProvider client={queryClient}>
         <ThemeProvider textScale={useSystemFontScale() * textSizeScales[textSize]}>
           <GestureHandlerRootView>
-            <KeyboardProvider>{children}</KeyboardProvider>
+            {/* Preloading the iOS keyboard slows every launch, and readers seldom type. */}
+            <KeyboardProvider preload={false}>{children}</KeyboardProvider>
           </GestureHandlerRootView>
         </ThemeProvider>
       </QueryClientProvider>
