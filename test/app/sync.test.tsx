@@ -10,7 +10,9 @@ import {
   CHURCH_ID,
 } from '@test/factories/churches';
 import type { FakeServices } from '@test/fakes/services';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
+import { NETWORK_FAILURE } from '@test/stubApi';
 
 const SYNC_ROUTE = 'GET /sync';
 const lists = [buildList(), buildList({ id: 'council', name: 'Council', visibility: 'private' })];
@@ -77,6 +79,18 @@ test.each([
   expect(await screen.findByText('Harvest supper')).toBeOnTheScreen();
   expect(screen.queryByText('Budget')).not.toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'Council' })).not.toBeOnTheScreen();
+});
+
+test('a failed sync can be repeated from a button', async () => {
+  const { api } = await renderNews();
+  api.handlers[SYNC_ROUTE] = () => NETWORK_FAILURE;
+  pullToRefresh();
+  await screen.findByText('Couldn’t update');
+  api.handlers[SYNC_ROUTE] = () => buildSyncDelta();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('No news yet')).toBeOnTheScreen();
 });
 
 test('a pull while offline shows no spinner', async () => {

@@ -110,9 +110,9 @@ test('settings', async ({ backend, openPhone }) => {
   await captureContent(page, 'settings', { isLong: true });
   await getButton(page, 'Allow notifications').click();
   await captureContent(page, 'settings-denied');
-  await getButton(page, 'Delete my data').click();
-  await captureState(page, 'settings-delete-data');
-  await getButton(page, 'Cancel').click();
   await page.context().setOffline(true);
   await captureState(page, 'settings-offline');
+  await page.context().setOffline(false);
+  await getButton(page, 'Delete my data').click();
+  await captureState(page, 'settings-delete-data');
 });

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { routes } from '@/navigation/routes';
 
 import { captureContent, captureFallbackStates, captureState } from './capture';
-import { PREVIEW_URL } from '../e2e/support/environment';
+import { API_URL, PREVIEW_URL } from '../e2e/support/environment';
 import { test } from '../e2e/support/fixtures';
 import { getButton } from '../e2e/support/phone';
 import { openTab } from '../e2e/support/reader';
@@ -59,7 +59,7 @@ test('church tab states', async ({ backend, openPhone }) => {
   await page.route('**/sync*', (route) => route.abort());
   await page.reload();
   await expect(page.getByText(/^Couldn’t update/)).toBeVisible();
-  await captureState(page, 'church-home-sync-failed');
+  await captureContent(page, 'church-home-sync-failed');
   await page.unroute('**/sync*');
 
   await backend.call('POST', `/dev/churches/${church.id}/hide`);
@@ -71,6 +71,22 @@ test('church tab states', async ({ backend, openPhone }) => {
   await page.route('**/sync*', (route) => route.abort());
   await page.goto(PREVIEW_URL + routes.churchHome(otherChurch.id));
   await captureFallbackStates(page, 'church-home', '/sync*');
+});
+
+test('older posts', async ({ backend, openPhone }) => {
+  const church = await backend.createChurch({ name: 'St Anne’s' });
+  await backend.publishPost(church, { title: 'Harvest lunch', body: FORMATTED_BODY });
+  const page = await openPhone(routes.myChurches);
+  await page.route(`${API_URL}/sync*`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), hasOlderPosts: true } });
+  });
+  await page.route(`${API_URL}/churches/*/posts*`, (route) => route.abort());
+  await page.goto(PREVIEW_URL + routes.churchHome(church.id));
+  await expect(page.getByText(/^We couldn’t connect/)).toBeVisible();
+  await captureState(page, 'news-older-posts-error');
+  await page.context().setOffline(true);
+  await captureState(page, 'news-older-posts-offline');
 });
 
 test('post', async ({ backend, openPhone }) => {

@@ -35,7 +35,7 @@ export function buildDatedOccurrence(occurrence: Occurrence, timeZone: string): 
 /** Orders by date, and puts all-day events before timed ones. */
 export function compareOccurrences(left: DatedOccurrence, right: DatedOccurrence): number {
   return (
-    left.firstDate.localeCompare(right.firstDate) ||
+    Date.parse(left.firstDate) - Date.parse(right.firstDate) ||
     Number(right.allDay) - Number(left.allDay) ||
     Date.parse(left.start) - Date.parse(right.start)
   );

@@ -55,6 +55,7 @@ export function ChurchSearch({ introduction, ...headerProps }: ChurchSearchProps
       >
         <Button
           label={REQUEST_LABEL}
+          isCompact
           onPress={() => router.push(routes.requestChurch({ churchName: text.trim() }))}
         />
       </EmptyState>

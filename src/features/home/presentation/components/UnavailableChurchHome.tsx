@@ -28,11 +28,12 @@ export function UnavailableChurchHome({ followedChurch }: { followedChurch?: Chu
       <ChurchUnavailableState>
         {fixedChurchId === null && (
           <>
-            <Button label="Go to My churches" onPress={openMyChurches} />
+            <Button label="Go to My churches" isCompact onPress={openMyChurches} />
             {followedChurch && (
               <Button
                 label="Unfollow this church"
                 variant="destructive"
+                isCompact
                 isBusy={isUnfollowing}
                 isDisabled={!isOnline}
                 onPress={() => askToUnfollow(followedChurch)}

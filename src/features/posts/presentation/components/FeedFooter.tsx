@@ -13,7 +13,9 @@ export function FeedFooter({ feed }: { feed: Omit<Feed, 'posts'> }) {
 
   return (
     <VStack gap="md" align="center" style={{ paddingTop: spacing.xl }}>
-      {feed.olderPostsError && <AppText isCentered>{describeError(feed.olderPostsError)}</AppText>}
+      {isOnline && feed.olderPostsError && (
+        <AppText isCentered>{describeError(feed.olderPostsError)}</AppText>
+      )}
       {isOnline ? (
         <Button
           label="Show older posts"

@@ -70,7 +70,7 @@ function MyChurches() {
           title="You don’t follow a church yet"
           message="Find yours to see its news, calendar and contact details here."
         >
-          <Button label="Find your church" onPress={openSearch} />
+          <Button label="Find your church" isCompact onPress={openSearch} />
         </EmptyState>
       </ScrollScreen>
     );

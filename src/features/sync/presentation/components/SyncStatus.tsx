@@ -1,10 +1,8 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { Button } from '@/components/ui/Button';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Spinner } from '@/components/ui/Spinner';
-import { HStack } from '@/components/ui/Stack';
+import { HStack, VStack } from '@/components/ui/Stack';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
@@ -24,14 +22,29 @@ export function SyncStatus({ cache, sync }: SyncedChurch) {
 
   const lastUpdated = `Last updated ${formatTimeAgo(cache.lastSyncedAt, now)}`;
   if (!isOnline) return <OfflineBanner detail={lastUpdated} />;
-  if (!isSlow && !sync.isError) return null;
+  if (isSlow) {
+    return (
+      <HStack gap="sm" justify="center" role="status">
+        <Spinner label="Updating" />
+        <AppText variant="caption">{lastUpdated}</AppText>
+      </HStack>
+    );
+  }
+  if (!sync.isError) return null;
 
   return (
-    <HStack gap="sm" justify="center" role="status">
-      {isSlow ? <Spinner label="Updating" /> : <Icon icon={CloudAlert} size="small" />}
-      <AppText variant="caption">
-        {isSlow ? lastUpdated : `Couldn’t update. ${lastUpdated}`}
-      </AppText>
+    <HStack gap="sm" justify="space-between" wraps role="status">
+      <VStack>
+        <AppText variant="label">Couldn’t update</AppText>
+        <AppText variant="caption">{lastUpdated}</AppText>
+      </VStack>
+      <Button
+        label="Try again"
+        variant="tinted"
+        isCompact
+        isBusy={sync.isFetching}
+        onPress={() => sync.refetch()}
+      />
     </HStack>
   );
 }
