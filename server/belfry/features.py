@@ -15,6 +15,7 @@ from belfry.devices.router import router as devices_router
 from belfry.events.jobs import JOBS as EVENTS_JOBS
 from belfry.events.router import router as events_router
 from belfry.feed.router import router as feed_router
+from belfry.file_deletions.jobs import JOBS as FILE_DELETIONS_JOBS
 from belfry.join_codes.router import router as join_codes_router
 from belfry.links.router import router as links_router
 from belfry.lists.router import router as lists_router
@@ -65,6 +66,7 @@ JOBS = [
     *AUTH_JOBS,
     *DEVICES_JOBS,
     *EVENTS_JOBS,
+    *FILE_DELETIONS_JOBS,
     *MAIL_JOBS,
     *POSTS_JOBS,
     *PUSH_JOBS,

@@ -2,11 +2,11 @@ from tests.factory import build_staff_url
 
 
 class StaffApi:
-    """Calls the routes under /staff/churches/{churchId} as an editor of a new church."""
+    """Calls the routes under /staff/churches/{churchId} as an editor of `church`."""
 
-    def __init__(self, client, factory):
+    def __init__(self, client, factory, church):
         self.client = client
-        self.church = factory.create_church()
+        self.church = church
         self.headers = factory.create_editor_headers(self.church)
 
     def call(self, method, path, json=None, **options):

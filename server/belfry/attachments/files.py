@@ -24,7 +24,7 @@ def clean_file_name(file_name: str) -> str:
 def build_attachment(
     attachment_id: UUID, post_id: UUID, file_name: str, file: InspectedFile
 ) -> Attachment:
-    # The key is not the ID: parallel retries share an ID, and the loser deletes its own files.
+    # The key is not the ID: parallel retries share an ID, and only one's files are kept.
     name = uuid4().hex
     storage_key = f"attachments/{name[:2]}/{name}"
     return Attachment(
@@ -47,7 +47,5 @@ async def save_files(storage: FileStorage, attachment: Attachment, file: Inspect
         await storage.save(attachment.preview_storage_key, file.preview)
 
 
-async def delete_files(storage: FileStorage, attachment: Attachment) -> None:
-    await storage.delete(attachment.storage_key)
-    if attachment.preview_storage_key:
-        await storage.delete(attachment.preview_storage_key)
+def list_storage_keys(attachment: Attachment) -> list[str]:
+    return [key for key in (attachment.storage_key, attachment.preview_storage_key) if key]

@@ -1,16 +1,15 @@
 """Judges an upload by its content, never by its name or its declared type."""
 
 from dataclasses import dataclass
-from io import SEEK_END, BytesIO
+from io import BytesIO
 from typing import BinaryIO
 
 from pypdf import PdfReader
 from pypdf.errors import FileNotDecryptedError
 
-from belfry.core.decoding import DamagedFileError, UnsupportedFileError, run_decoder
-from belfry.core.errors import InvalidInputError, PayloadTooLargeError
+from belfry.core.decoding import DamagedFileError, UnsupportedFileError, measure_upload, run_decoder
+from belfry.core.errors import InvalidInputError
 from belfry.core.images import detect_image_format, normalize_image, read_header
-from belfry.core.limits import MAX_ATTACHMENT_BYTES
 
 # A cheap phone runs out of memory when it decodes a larger image for the viewer.
 MAX_IMAGE_SIDE = 4096
@@ -68,12 +67,7 @@ async def inspect_image(source: BinaryIO) -> InspectedFile:
 
 
 async def inspect_file(source: BinaryIO) -> InspectedFile:
-    size_bytes = source.seek(0, SEEK_END)
-    if size_bytes > MAX_ATTACHMENT_BYTES:
-        raise PayloadTooLargeError(
-            f"Attachment size_bytes={size_bytes} exceeds "
-            f"MAX_ATTACHMENT_BYTES={MAX_ATTACHMENT_BYTES}"
-        )
+    size_bytes = measure_upload(source)
     if size_bytes == 0:
         raise InvalidInputError("The file is empty", code="empty_file")
 

@@ -2,10 +2,11 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from belfry.attachments.files import delete_files
+from belfry.attachments.files import list_storage_keys
 from belfry.attachments.models import Attachment
 from belfry.context import Job, Services
 from belfry.core.settings import Settings
+from belfry.file_deletions.service import schedule_deletions
 
 BATCH_SIZE = 200
 
@@ -19,7 +20,7 @@ async def delete_detached_attachments(_: Settings, services: Services) -> None:
             .with_for_update(skip_locked=True)
         )
         for attachment in attachments.all():
-            await delete_files(services.file_storage, attachment)
+            schedule_deletions(session, list_storage_keys(attachment))
             await session.delete(attachment)
 
 

@@ -30,14 +30,15 @@ AttachmentId = Annotated[UUID, Path(alias="attachmentId")]
 async def require_visible_attachment(
     attachment_id: AttachmentId,
     bearer: OptionalBearerToken,
-    connection: ReadConnection,
-    session: Transaction,
+    services: AppServices,
     device_id: OptionalDeviceId = None,
 ) -> Attachment:
+    """Returns its connection to the pool before the route waits for the file storage."""
     staff_token = bearer.credentials if bearer else None
-    return await service.get_visible_attachment(
-        connection, session, attachment_id, device_id, staff_token
-    )
+    async with services.database.read_engine.connect() as connection:
+        return await service.get_visible_attachment(
+            connection, attachment_id, device_id, staff_token
+        )
 
 
 VisibleAttachment = Annotated[Attachment, Depends(require_visible_attachment)]

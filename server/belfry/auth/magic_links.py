@@ -8,20 +8,23 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from belfry.auth.emails import build_magic_link_email
 from belfry.auth.models import MagicLink
 from belfry.auth.schemas import MagicLinkCredentials, MagicLinkRequest, SignInResult
-from belfry.auth.service import create_staff_session, find_staff_user
+from belfry.auth.service import create_staff_session
 from belfry.churches.models import Church
 from belfry.core.clock import get_now
 from belfry.core.errors import UnauthorizedError
-from belfry.core.rate_limits import RateLimit, acquire_allowance
+from belfry.core.rate_limits import RateLimit, count_attempt
 from belfry.core.settings import Settings
 from belfry.core.tokens import create_token, hash_secret
 from belfry.core.typed_codes import create_typed_code
 from belfry.mail.service import queue_email
 from belfry.staff.emails import build_sign_in_page_url, get_app_name
+from belfry.staff.models import StaffUser
 
 MAGIC_LINK_LIFETIME = timedelta(minutes=15)
 PASSWORD_RESET_WINDOW = timedelta(minutes=30)
-MAGIC_LINK_LIMIT = RateLimit("magic_link", max_attempts=5, window=timedelta(hours=1))
+EMAIL_LIMIT = RateLimit("magic_links_by_email", max_attempts=5, window=timedelta(hours=1))
+# Higher, since the staff at a training day share one wi-fi address.
+ADDRESS_LIMIT = RateLimit("magic_links_by_address", max_attempts=100, window=timedelta(hours=1))
 MAX_WRONG_CODES = 5
 
 
@@ -34,16 +37,20 @@ def select_valid_link(**column_values: str | None) -> Select[MagicLink]:
     return select(MagicLink).filter_by(**column_values).where(MagicLink.expires_at > get_now())
 
 
+async def find_staff_user(session: AsyncSession, email: str) -> StaffUser | None:
+    return await session.scalar(select(StaffUser).filter_by(email=email))
+
+
 async def find_link_by_token(session: AsyncSession, token: str) -> MagicLink | None:
     return await session.scalar(select_valid_link(token_hash=hash_secret(token)))
 
 
 async def issue_magic_link(
-    session: AsyncSession, settings: Settings, request: MagicLinkRequest
+    session: AsyncSession, settings: Settings, request: MagicLinkRequest, client_address: str
 ) -> None:
     """Replace the link of `request.email`, and email it if that address has an account."""
-    allowance = await acquire_allowance(session, MAGIC_LINK_LIMIT, request.email)
-    allowance.record_attempt()
+    await count_attempt(session, ADDRESS_LIMIT, client_address)
+    await count_attempt(session, EMAIL_LIMIT, request.email)
     church = await session.get(Church, request.church_id) if request.church_id else None
     token, code = create_token(), create_typed_code()
     link = {

@@ -9,7 +9,7 @@ from belfry.auth.schemas import (
     PasswordUpdate,
     SignInResult,
 )
-from belfry.web.dependencies import AppSettings, Transaction
+from belfry.web.dependencies import AppSettings, ClientAddress, Transaction
 
 router = APIRouter(tags=["auth"])
 router.include_router(page.router)
@@ -27,10 +27,13 @@ async def delete_session(staff_session: CurrentStaffSession, session: Transactio
 
 @router.post("/auth/magic-links", status_code=202, response_class=Response)
 async def request_magic_link(
-    request: MagicLinkRequest, session: Transaction, settings: AppSettings
+    request: MagicLinkRequest,
+    client_address: ClientAddress,
+    session: Transaction,
+    settings: AppSettings,
 ) -> None:
     """The response is the same whether or not the address has an account."""
-    await magic_links.issue_magic_link(session, settings, request)
+    await magic_links.issue_magic_link(session, settings, request, client_address)
 
 
 @router.post("/auth/magic-links/redeem")

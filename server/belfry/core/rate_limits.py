@@ -4,7 +4,7 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -62,10 +62,14 @@ class Allowance:
             )
 
 
+def build_counter_key(limit: RateLimit, subject: str) -> str:
+    return hash_secret(f"{limit.name}:{subject}")
+
+
 async def acquire_allowance(session: AsyncSession, limit: RateLimit, subject: str) -> Allowance:
     """Lock the counter of `subject`. Raise RateLimitedError if it has no attempt left."""
     now = get_now()
-    key = hash_secret(f"{limit.name}:{subject}")
+    key = build_counter_key(limit, subject)
     # The no-op update makes the statement lock and return an existing row.
     statement = (
         insert(AttemptCounter)
@@ -80,5 +84,20 @@ async def acquire_allowance(session: AsyncSession, limit: RateLimit, subject: st
     return allowance
 
 
+async def count_attempt(session: AsyncSession, limit: RateLimit, subject: str) -> None:
+    """Count one attempt of `subject`. Raise RateLimitedError if it has no attempt left."""
+    (await acquire_allowance(session, limit, subject)).record_attempt()
+
+
+async def clear_attempts(session: AsyncSession, limit: RateLimit, subject: str) -> None:
+    await session.execute(delete(AttemptCounter).filter_by(key=build_counter_key(limit, subject)))
+
+
 async def delete_expired_counters(session: AsyncSession) -> None:
-    await session.execute(delete(AttemptCounter).where(AttemptCounter.expires_at < get_now()))
+    # A request can lock two counters, so waiting for one of them here could deadlock.
+    expired_keys = (
+        select(AttemptCounter.key)
+        .where(AttemptCounter.expires_at < get_now())
+        .with_for_update(skip_locked=True)
+    )
+    await session.execute(delete(AttemptCounter).where(AttemptCounter.key.in_(expired_keys)))

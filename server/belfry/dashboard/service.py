@@ -1,26 +1,20 @@
-from sqlalchemy import ScalarSelect, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from belfry.churches.models import Church
-from belfry.core.database import Base
 from belfry.dashboard.schemas import Dashboard
 from belfry.events.queries import count_upcoming_events
-from belfry.posts.models import Post, PostStatus
+from belfry.posts.queries import count_posts_by_status
 from belfry.subscriptions.models import Follow
 
 
 async def get_dashboard(session: AsyncSession, church: Church) -> Dashboard:
-    def select_count(model: type[Base], **column_values: object) -> ScalarSelect[int]:
-        row_count = select(func.count()).select_from(model)
-        return row_count.filter_by(church_id=church.id, **column_values).scalar_subquery()
-
-    counts = await session.execute(
-        select(
-            select_count(Follow).label("follower_count"),
-            select_count(Post, status=PostStatus.PUBLISHED).label("published_post_count"),
-            select_count(Post, status=PostStatus.SCHEDULED).label("scheduled_post_count"),
-            select_count(Post, status=PostStatus.DRAFT).label("draft_post_count"),
-        )
+    followers = await session.execute(select(func.count()).where(Follow.church_id == church.id))
+    post_counts = await count_posts_by_status(session, church.id)
+    return Dashboard(
+        follower_count=followers.scalar_one(),
+        published_post_count=post_counts.published,
+        scheduled_post_count=post_counts.scheduled,
+        draft_post_count=post_counts.draft,
+        upcoming_event_count=await count_upcoming_events(session, church),
     )
-    upcoming_event_count = await count_upcoming_events(session, church)
-    return Dashboard(**counts.one()._asdict(), upcoming_event_count=upcoming_event_count)

@@ -13,8 +13,8 @@ MAX_DEVICE_IDLE_TIME = timedelta(days=365)
 async def prune_idle_devices(_: Settings, services: Services) -> None:
     """Follows and subscriptions cascade. Deliveries are pruned when their messages expire."""
     earliest_date = get_now().date() - MAX_DEVICE_IDLE_TIME
-    async with services.database.write_engine.begin() as connection:
-        await connection.execute(delete(Device).where(Device.last_seen_at < earliest_date))
+    async with services.database.open_transaction() as session:
+        await session.execute(delete(Device).where(Device.last_seen_at < earliest_date))
 
 
 JOBS = [Job("prune_idle_devices", timedelta(days=1), prune_idle_devices)]

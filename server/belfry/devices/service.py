@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from belfry.core.channels import Channel, notify_channel
 from belfry.core.clock import get_now
-from belfry.core.errors import NotFoundError
+from belfry.devices.errors import DeviceNotRegisteredError
 from belfry.devices.models import Device
 from belfry.devices.schemas import DeviceDetail, DeviceInput
 from belfry.push.models import PushDelivery
@@ -25,7 +25,7 @@ async def save_device(session: AsyncSession, device_id: UUID, device: DeviceInpu
 async def get_device_detail(session: AsyncSession, device_id: UUID) -> DeviceDetail:
     device = await session.get(Device, device_id)
     if device is None:
-        raise NotFoundError("The device is not registered", code="device_not_registered")
+        raise DeviceNotRegisteredError
     return DeviceDetail(
         platform=device.platform,
         text_size=device.text_size,

@@ -10,9 +10,9 @@ from zoneinfo import ZoneInfo
 
 import icalendar
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from belfry.churches.models import Church
+from belfry.core.database import Database
 from belfry.core.schemas import MAX_YEAR, MIN_YEAR
 from belfry.events.changes import SELECT_WINDOW_EVENTS, is_event_visible
 from belfry.events.models import Event, EventRow
@@ -116,14 +116,16 @@ def serialize_calendar(church_name: str, time_zone: str, rows: Sequence[EventRow
     return content
 
 
-async def build_calendar_feed(connection: AsyncConnection, church_id: UUID) -> bytes:
-    access = await get_reader_access(connection, church_id, device_id=None)
-    name_result = await connection.execute(select(Church.name).where(Church.id == church_id))
-    window_start = get_window_start(get_local_month(access.time_zone))
-    rows = await connection.execute(
-        SELECT_WINDOW_EVENTS.order_by(Event.local_start, Event.id),
-        {"church_id": church_id, "window_start": window_start},
-    )
+async def build_calendar_feed(database: Database, church_id: UUID) -> bytes:
+    """Holds no connection while the calendar is serialized."""
+    async with database.read_engine.connect() as connection:
+        access = await get_reader_access(connection, church_id, device_id=None)
+        name_result = await connection.execute(select(Church.name).where(Church.id == church_id))
+        window_start = get_window_start(get_local_month(access.time_zone))
+        rows = await connection.execute(
+            SELECT_WINDOW_EVENTS.order_by(Event.local_start, Event.id),
+            {"church_id": church_id, "window_start": window_start},
+        )
     public_rows = [row for row in rows if is_event_visible(row, access)]
     return await asyncio.to_thread(
         serialize_calendar, name_result.scalar_one(), access.time_zone, public_rows

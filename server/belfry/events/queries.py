@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from belfry.churches.models import Church
 from belfry.core.errors import NotFoundError
 from belfry.core.schemas import Page
-from belfry.core.sort_keys import build_sort_key, parse_sort_key
+from belfry.core.sort_keys import build_sort_key, parse_sort_key, split_page
 from belfry.events.models import Event
 from belfry.events.occurrences import (
     build_occurrence,
@@ -93,6 +93,11 @@ async def list_upcoming_events(session: AsyncSession, church: Church) -> Page[St
     return Page(items=items, next_cursor=None)
 
 
+def build_past_sort_key(event: Event) -> str:
+    assert event.last_date is not None
+    return build_sort_key(datetime.combine(event.last_date, time(), UTC), event.id)
+
+
 async def list_past_events(
     session: AsyncSession, church: Church, cursor: str | None
 ) -> Page[StaffEvent]:
@@ -109,10 +114,8 @@ async def list_past_events(
             tuple_(Event.last_date, Event.id) < (last_time.date(), event_id)
         )
 
-    events = (await session.scalars(statement)).all()
-    next_cursor = None
-    if len(events) > PAGE_SIZE and (last_event := events[PAGE_SIZE - 1]).last_date:
-        last_midnight = datetime.combine(last_event.last_date, time(), UTC)
-        next_cursor = build_sort_key(last_midnight, last_event.id)
-    items = [build_staff_event(event, church.time_zone, None) for event in events[:PAGE_SIZE]]
+    events, next_cursor = split_page(
+        (await session.scalars(statement)).all(), PAGE_SIZE, build_past_sort_key
+    )
+    items = [build_staff_event(event, church.time_zone, None) for event in events]
     return Page(items=items, next_cursor=next_cursor)

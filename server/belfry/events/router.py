@@ -16,7 +16,7 @@ from belfry.events.schemas import (
     StaffEvent,
     StaffEventDetail,
 )
-from belfry.web.dependencies import ChurchId, ReadConnection, Transaction
+from belfry.web.dependencies import AppServices, ChurchId, Transaction
 
 EVENTS_PATH = "/staff/churches/{churchId}/events"
 EVENT_PATH = EVENTS_PATH + "/{eventId}"
@@ -33,8 +33,8 @@ class CalendarResponse(Response):
 
 
 @router.get("/churches/{churchId}/calendar.ics", response_class=CalendarResponse)
-async def get_calendar_feed(church_id: ChurchId, connection: ReadConnection) -> CalendarResponse:
-    return CalendarResponse(await build_calendar_feed(connection, church_id))
+async def get_calendar_feed(church_id: ChurchId, services: AppServices) -> CalendarResponse:
+    return CalendarResponse(await build_calendar_feed(services.database, church_id))
 
 
 @router.get(EVENTS_PATH)

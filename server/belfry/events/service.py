@@ -9,6 +9,7 @@ from belfry.churches.models import Church
 from belfry.churches.revisions import increment_revision, lock_church
 from belfry.core.clock import get_now
 from belfry.core.errors import ConflictError, NotFoundError
+from belfry.core.versions import check_version
 from belfry.events.models import Event
 from belfry.events.occurrences import get_local_month, list_window_dates
 from belfry.events.pushes import queue_cancellation_push, reconcile_pushes
@@ -92,12 +93,7 @@ async def save_if_current(
     changed_columns = {name for name, value in values.items() if getattr(event, name) != value}
     if not changed_columns:
         return
-    if event.version != base_version:
-        raise ConflictError(
-            f"The edit is based on version={base_version}, "
-            f"but the event has version={event.version}",
-            code="stale_version",
-        )
+    check_version(event.version, base_version)
     for name in changed_columns:
         setattr(event, name, values[name])
     event.version += 1

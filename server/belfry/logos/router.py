@@ -45,8 +45,8 @@ async def replace_logo(
 
 
 @router.delete(STAFF_LOGO_PATH, status_code=204)
-async def delete_logo(editor: Editor, session: Transaction, services: AppServices) -> None:
-    await service.set_logo_url(session, services.file_storage, editor.church.id, None)
+async def delete_logo(editor: Editor, session: Transaction) -> None:
+    await service.set_logo_url(session, editor.church.id, None)
 
 
 router.include_router(upload_router)

@@ -9,7 +9,7 @@ from belfry.attachments.columns import POST_ATTACHMENTS_COLUMN
 from belfry.core.columns import list_schema_columns
 from belfry.core.errors import NotFoundError
 from belfry.core.schemas import Page
-from belfry.core.sort_keys import build_sort_key, parse_sort_key
+from belfry.core.sort_keys import build_sort_key, parse_sort_key, split_page
 from belfry.posts.models import Post, PostStatus
 from belfry.posts.schemas import PostStatusCounts, StaffPost
 from belfry.push.models import PushMessage, PushStatus
@@ -55,12 +55,9 @@ async def list_staff_posts(
     if cursor is not None:
         statement = statement.where(tuple_(SORT_TIME, Post.id) < parse_sort_key(cursor))
 
-    rows = (await session.execute(statement)).all()
-    page_rows = rows[:PAGE_SIZE]
-    has_next_page = len(rows) > PAGE_SIZE
-    return Page(
-        items=[StaffPost.model_validate(row) for row in page_rows],
-        next_cursor=build_sort_key(page_rows[-1].sort_time, page_rows[-1].id)
-        if has_next_page
-        else None,
+    rows, next_cursor = split_page(
+        (await session.execute(statement)).all(),
+        PAGE_SIZE,
+        lambda row: build_sort_key(row.sort_time, row.id),
     )
+    return Page(items=[StaffPost.model_validate(row) for row in rows], next_cursor=next_cursor)

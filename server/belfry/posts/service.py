@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from belfry.churches.revisions import increment_revision, lock_church
 from belfry.core.clock import convert_to_utc, get_now
 from belfry.core.errors import ConflictError, InvalidInputError, NotFoundError
+from belfry.core.versions import check_version
 from belfry.lists.targets import check_target_lists
 from belfry.posts.models import Post, PostStatus
 from belfry.posts.schemas import PostCreation, PostInput, PostUpdate
@@ -60,16 +61,8 @@ async def delete_post(
             f"A post with status={post.status} cannot be deleted", code="invalid_status_change"
         )
     if base_version is not None:
-        check_version(post, base_version)
+        check_version(post.version, base_version)
     await session.delete(post)
-
-
-def check_version(post: Post, base_version: int) -> None:
-    if post.version != base_version:
-        raise ConflictError(
-            f"The edit is based on version={base_version}, but the post has version={post.version}",
-            code="stale_version",
-        )
 
 
 async def save_if_current(
@@ -85,7 +78,7 @@ async def save_if_current(
         return
     # A client whose response was lost has a stale version, but overwrites only its own save.
     if post.last_edit_id != edit_id:
-        check_version(post, base_version)
+        check_version(post.version, base_version)
     await check_edit(session, editor, post, edit)
     post.last_edit_id = edit_id
     await save_post(session, editor, post, edit)

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from belfry.churches.revisions import lock_church
 from belfry.core.columns import list_schema_columns
 from belfry.core.errors import ConflictError, NotFoundError
-from belfry.core.rate_limits import RateLimit, acquire_allowance
+from belfry.core.rate_limits import RateLimit, count_attempt
 from belfry.core.settings import Settings
 from belfry.staff.models import StaffMembership, StaffUser
 from belfry.staff.schemas import Invitation, StaffMember
@@ -53,8 +53,7 @@ async def invite_new_member(
         raise ConflictError(
             f"email is already staff of church_id={church_id}", fields={"email": "already_staff"}
         )
-    allowance = await acquire_allowance(session, INVITATION_LIMIT, str(church_id))
-    allowance.record_attempt()
+    await count_attempt(session, INVITATION_LIMIT, str(church_id))
     staff_user = await invite_staff_user(
         session, settings, church_id, invitation.email, invitation.role
     )

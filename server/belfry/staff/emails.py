@@ -17,7 +17,7 @@ ROLE_DESCRIPTIONS = {
 
 
 def build_sign_in_page_url(settings: Settings, query: dict[str, str]) -> str:
-    return f"{settings.public_url.rstrip('/')}{SIGN_IN_PAGE_PATH}?{urlencode(query)}"
+    return f"{settings.public_url}{SIGN_IN_PAGE_PATH}?{urlencode(query)}"
 
 
 def get_app_name(church: Church | None) -> str:

@@ -61,7 +61,7 @@ async def invite_staff_user(
 ) -> StaffUser:
     """Give `email` the `role` at once, creating its account if needed, and queue the invitation."""
     church = await lock_church(session, church_id)
-    staff_user = await get_or_create_staff_user(session, email.strip().lower())
+    staff_user = await get_or_create_staff_user(session, email)
     if await session.get(StaffMembership, (staff_user.id, church_id)):
         await change_staff_role(session, church_id, staff_user.id, role)
     else:

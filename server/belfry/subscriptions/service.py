@@ -11,6 +11,7 @@ from belfry.churches.service import get_active_church
 from belfry.core.channels import Channel, notify_channel
 from belfry.core.errors import ConflictError, ForbiddenError, NotFoundError
 from belfry.core.limits import MAX_FOLLOWS_PER_DEVICE
+from belfry.devices.errors import DeviceNotRegisteredError
 from belfry.devices.models import Device
 from belfry.lists.models import ChurchList, ListVisibility
 from belfry.subscriptions.models import Follow, Subscription
@@ -20,7 +21,7 @@ from belfry.subscriptions.schemas import ChurchFollow, ListSubscription, Subscri
 async def lock_device(session: AsyncSession, device_id: UUID) -> None:
     """Serialize the subscription changes of one device. Raise if it is not registered."""
     if await session.get(Device, device_id, with_for_update={"key_share": True}) is None:
-        raise NotFoundError("The device is not registered", code="device_not_registered")
+        raise DeviceNotRegisteredError
 
 
 async def list_follows(session: AsyncSession, device_id: UUID) -> list[ChurchFollow]:

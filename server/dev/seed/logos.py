@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from belfry.adapters.storage import FileStorage
 from belfry.churches.models import Church
-from belfry.logos.files import save_logo_files
+from belfry.logos.files import create_logo_url, save_logo_files
 from belfry.logos.rendering import RenderedLogo, render_variants
 from dev.seed import logo_marks as marks
 
@@ -62,5 +62,6 @@ def render_design(design: LogoDesign) -> RenderedLogo:
 
 async def seed_logo(session: AsyncSession, storage: FileStorage, church: Church) -> None:
     logo = render_design(DESIGNS_BY_TOWN.get(church.town, SHOWCASE_DESIGN))
-    church.logo_url = await save_logo_files(storage, logo)
+    church.logo_url = create_logo_url(logo)
+    await save_logo_files(storage, church.logo_url, logo)
     await session.flush()

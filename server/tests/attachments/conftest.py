@@ -1,21 +1,11 @@
 import pytest
 
-from tests.attachments.samples import build_pdf
+from tests.sample_files import build_pdf
 
 
 @pytest.fixture
-def church(factory):
-    return factory.create_church()
-
-
-@pytest.fixture
-def church_list(factory, church):
-    return factory.create_list(church)
-
-
-@pytest.fixture
-def post(factory, church_list):
-    return factory.create_post(church_list)
+def post(factory, general_list):
+    return factory.create_post(general_list)
 
 
 @pytest.fixture
@@ -36,8 +26,3 @@ def upload(client, editor_headers):
         )
 
     return post_attachment
-
-
-@pytest.fixture
-def list_stored_files(settings):
-    return lambda: [path for path in settings.storage_directory.rglob("*") if path.is_file()]

@@ -1,12 +1,14 @@
+from datetime import timedelta
 from urllib.parse import unquote
 from uuid import uuid4
 
 import pytest
 
+from belfry.adapters.disk_storage import DiskFileStorage
 from belfry.churches.models import ChurchStatus
 from belfry.posts.models import PostStatus
-from tests.attachments.samples import build_image, build_pdf_of_size
 from tests.factory import build_device_headers, build_staff_url
+from tests.sample_files import build_image, build_pdf_of_size
 
 CONTENT = build_pdf_of_size(4000)
 
@@ -78,13 +80,13 @@ def test_matching_etag_is_not_modified(client, url):
 @pytest.mark.parametrize("suffix", ["", "/preview"])
 @pytest.mark.parametrize("status", [PostStatus.DRAFT, PostStatus.SCHEDULED, PostStatus.WITHDRAWN])
 def test_unpublished_file_is_only_for_staff(
-    client, upload, factory, church_list, editor_headers, status, suffix
+    client, upload, factory, general_list, editor_headers, status, suffix
 ):
-    url = get_url(upload(factory.create_post(church_list, status=status), build_image())) + suffix
+    url = get_url(upload(factory.create_post(general_list, status=status), build_image())) + suffix
     callers = [
         editor_headers,
         factory.create_editor_headers(factory.create_church()),
-        build_device_headers(factory.create_subscriber(church_list)),
+        build_device_headers(factory.create_subscriber(general_list)),
         {"Authorization": "Bearer expired"},
     ]
 
@@ -94,14 +96,14 @@ def test_unpublished_file_is_only_for_staff(
 
 
 def test_private_lists_file_is_only_for_members_and_staff(
-    client, upload, factory, church, church_list, editor_headers
+    client, upload, factory, church, general_list, editor_headers
 ):
     private_list = factory.create_private_list(church)
     url = get_url(upload(factory.create_post(private_list)))
     callers = [
         build_device_headers(factory.create_subscriber(private_list)),
         editor_headers,
-        build_device_headers(factory.create_subscriber(church_list)),
+        build_device_headers(factory.create_subscriber(general_list)),
         {},
     ]
 
@@ -112,6 +114,34 @@ def test_private_lists_file_is_only_for_members_and_staff(
 
 def test_expired_session_does_not_block_a_reader(client, url):
     assert client.get(url, headers={"Authorization": "Bearer expired"}).status_code == 200
+
+
+@pytest.mark.parametrize(("idle_days", "expected_status"), [(90, 200), (91, 404)])
+def test_idle_session_cannot_read_a_drafts_file(
+    clock, client, upload, factory, general_list, editor_headers, idle_days, expected_status
+):
+    url = get_url(upload(factory.create_draft(general_list)))
+
+    clock.shift(timedelta(days=idle_days))
+
+    assert client.get(url, headers=editor_headers).status_code == expected_status
+
+
+def test_holds_no_connection_while_waiting_for_storage(
+    client, upload, factory, general_list, editor_headers, monkeypatch, count_used_connections
+):
+    url = get_url(upload(factory.create_draft(general_list)))
+    get_size, connection_counts = DiskFileStorage.get_size, []
+
+    async def record_connection_count(storage, key):
+        connection_counts.append(count_used_connections())
+        return await get_size(storage, key)
+
+    monkeypatch.setattr(DiskFileStorage, "get_size", record_connection_count)
+
+    client.get(url, headers=editor_headers)
+
+    assert connection_counts == [0]
 
 
 def test_hidden_churchs_file_is_not_found(client, url, factory, church):
@@ -132,10 +162,10 @@ def test_pdf_has_no_preview(client, url):
 
 
 def test_lists_the_attachments_that_a_device_may_not_see(
-    client, upload, post, factory, church, church_list
+    client, upload, post, factory, church, general_list
 ):
     hidden_posts = [
-        factory.create_post(church_list, status=PostStatus.WITHDRAWN),
+        factory.create_post(general_list, status=PostStatus.WITHDRAWN),
         factory.create_post(factory.create_private_list(church)),
     ]
     hidden_ids = [*(upload(hidden_post).json()["id"] for hidden_post in hidden_posts), str(uuid4())]
@@ -143,7 +173,7 @@ def test_lists_the_attachments_that_a_device_may_not_see(
     response = client.post(
         f"/churches/{church.id}/attachment-visibility",
         json={"attachmentIds": [upload(post).json()["id"], *hidden_ids]},
-        headers=build_device_headers(factory.create_subscriber(church_list)),
+        headers=build_device_headers(factory.create_subscriber(general_list)),
     )
 
     assert response.json() == {"hiddenIds": hidden_ids}

@@ -4,7 +4,7 @@ import pytest
 from PIL import Image
 
 from belfry.core.limits import MAX_ATTACHMENT_BYTES
-from tests.attachments.samples import (
+from tests.sample_files import (
     BLUE,
     HEIC_HEADER,
     RED,

@@ -12,8 +12,8 @@ from sqlalchemy import func, select
 from belfry.attachments.jobs import delete_detached_attachments
 from belfry.attachments.models import Attachment
 from belfry.core.limits import MAX_ATTACHMENT_BYTES
-from tests.attachments.samples import build_image
 from tests.factory import build_device_headers, build_staff_url
+from tests.sample_files import build_image
 
 CHUNK_BYTES = 1024 * 1024
 FILE_PART_HEADER = b'--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n'
@@ -28,7 +28,7 @@ def raise_disk_full(*_):
 
 
 @pytest.fixture
-def stream_endless_upload(client, services):
+def stream_endless_upload(client, count_used_connections):
     """Return the response, and the number of pooled connections in use at each chunk read."""
 
     async def stream(headers):
@@ -37,7 +37,7 @@ def stream_endless_upload(client, services):
         async def generate_body():
             yield FILE_PART_HEADER
             while True:
-                connection_counts.append(services.database.write_engine.pool.checkedout())
+                connection_counts.append(count_used_connections())
                 yield bytes(CHUNK_BYTES)
 
         async with httpx2.AsyncClient(transport=httpx2.ASGITransport(client.app)) as async_client:
@@ -76,32 +76,32 @@ def test_editor_of_another_church_cannot_upload(upload, post, factory):
     assert upload(post, headers=headers).status_code == 404
 
 
-def test_retry_creates_one_attachment(upload, post, session, list_stored_files):
+def test_retry_creates_one_attachment(upload, post, session, list_kept_files):
     attachment_id = str(uuid4())
 
     responses = [upload(post, id=attachment_id) for _ in range(2)]
 
     assert [response.json()["id"] for response in responses] == [attachment_id] * 2
-    assert (count_attachments(session), len(list_stored_files())) == (1, 1)
+    assert (count_attachments(session), len(list_kept_files())) == (1, 1)
 
 
 def test_id_of_another_posts_attachment_is_a_conflict(
-    upload, post, factory, church_list, list_stored_files
+    upload, post, factory, general_list, list_kept_files
 ):
     attachment_id = upload(post).json()["id"]
 
-    response = upload(factory.create_post(church_list), id=attachment_id)
+    response = upload(factory.create_post(general_list), id=attachment_id)
 
-    assert (response.status_code, len(list_stored_files())) == (409, 1)
+    assert (response.status_code, len(list_kept_files())) == (409, 1)
 
 
-def test_parallel_uploads_stop_at_five(upload, post, list_stored_files):
+def test_parallel_uploads_stop_at_five(upload, post, list_kept_files):
     with ThreadPoolExecutor(7) as pool:
         responses = list(pool.map(upload, [post] * 7))
 
     codes = [response.json()["code"] for response in responses if response.is_error]
     assert codes == ["too_many_attachments"] * 2
-    assert len(list_stored_files()) == 5
+    assert len(list_kept_files()) == 5
 
 
 @pytest.mark.parametrize(
@@ -114,9 +114,9 @@ def test_cleans_the_file_name(upload, post, file_name, expected_name):
 
 
 def test_readers_sync_each_change_to_a_published_post(
-    client, upload, post, factory, church, church_list, editor_headers
+    client, upload, post, factory, church, general_list, editor_headers
 ):
-    headers = build_device_headers(factory.create_subscriber(church_list))
+    headers = build_device_headers(factory.create_subscriber(general_list))
 
     def sync(since):
         params = {"churchId": str(church.id), "since": since}
@@ -142,17 +142,17 @@ def test_upload_keeps_the_posts_version(upload, post, session):
 
 
 def test_upload_to_a_draft_keeps_the_churchs_revision(
-    upload, factory, church, church_list, session
+    upload, factory, church, general_list, session
 ):
     revision = church.revision
 
-    upload(factory.create_draft(church_list))
+    upload(factory.create_draft(general_list))
 
     session.refresh(church)
     assert church.revision == revision
 
 
-def test_full_disk_leaves_no_row_and_no_file(upload, post, session, list_stored_files, monkeypatch):
+def test_full_disk_leaves_no_row_and_no_file(upload, post, session, list_kept_files, monkeypatch):
     replace_file = aiofiles.os.replace
 
     async def fail_on_second_file(source, destination):
@@ -165,7 +165,7 @@ def test_full_disk_leaves_no_row_and_no_file(upload, post, session, list_stored_
     response = upload(post, build_image())
 
     assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
-    assert (count_attachments(session), list_stored_files()) == (0, [])
+    assert (count_attachments(session), list_kept_files()) == (0, [])
 
 
 def test_unusable_storage_directory_is_a_storage_failure(upload, post, settings):
@@ -199,18 +199,18 @@ def test_job_deletes_only_the_files_of_a_deleted_draft(
     post,
     factory,
     church,
-    church_list,
+    general_list,
     editor_headers,
     run_job,
     session,
-    list_stored_files,
+    list_kept_files,
 ):
     upload(post)
-    kept_files = list_stored_files()
-    draft = factory.create_draft(church_list)
+    kept_files = list_kept_files()
+    draft = factory.create_draft(general_list)
     upload(draft, build_image())
 
     client.delete(build_staff_url(church, f"/posts/{draft.id}"), headers=editor_headers)
     run_job(delete_detached_attachments)
 
-    assert (count_attachments(session), list_stored_files()) == (1, kept_files)
+    assert (count_attachments(session), list_kept_files()) == (1, kept_files)

@@ -14,11 +14,6 @@ class EmailedLink:
 
 
 @pytest.fixture
-def church(factory):
-    return factory.create_church()
-
-
-@pytest.fixture
 def staff_user(factory, church):
     return factory.create_staff_user(church, email="office@example.org", password="old password")
 

@@ -103,6 +103,27 @@ def test_responses_do_not_reveal_whether_address_has_account(client, clock, staf
     assert [status for status, _ in known_responses[:6]] == [202] * 5 + [429]
 
 
+@pytest.mark.parametrize(
+    ("link_count", "wait_minutes", "expected_status"), [(4, 0, 202), (5, 59, 429), (5, 60, 202)]
+)
+def test_email_gets_five_links_in_an_hour(client, clock, link_count, wait_minutes, expected_status):
+    for _ in range(link_count):
+        client.post("/auth/magic-links", json={"email": EMAIL})
+
+    clock.shift(timedelta(minutes=wait_minutes))
+
+    assert client.post("/auth/magic-links", json={"email": EMAIL}).status_code == expected_status
+
+
+def test_client_address_gets_100_links_in_an_hour(client):
+    responses = [
+        client.post("/auth/magic-links", json={"email": f"editor{index}@example.org"})
+        for index in range(101)
+    ]
+
+    assert [response.status_code for response in responses] == [202] * 100 + [429]
+
+
 def test_unknown_address_gets_no_email(client, run_job, email_sender):
     client.post("/auth/magic-links", json={"email": UNKNOWN_EMAIL})
 

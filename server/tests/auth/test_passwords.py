@@ -1,7 +1,10 @@
+from collections import Counter
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
 
+from belfry.core.passwords import password_context
 from belfry.mail.jobs import send_queued_emails
 
 EMAIL = "office@example.org"
@@ -50,6 +53,48 @@ def test_ten_wrong_passwords_lock_account_for_ten_minutes(
     clock.shift(timedelta(minutes=wait_minutes))
 
     assert sign_in(client, OLD_PASSWORD).status_code == expected_status
+
+
+def test_parallel_guesses_cannot_exceed_the_limit(client, staff_user):
+    with ThreadPoolExecutor(15) as executor:
+        responses = executor.map(lambda _: sign_in(client, "wrong password"), range(15))
+
+    assert Counter(response.status_code for response in responses) == {401: 10, 429: 5}
+
+
+def test_correct_passwords_do_not_lock_account(client, staff_user):
+    assert {sign_in(client, OLD_PASSWORD).status_code for _ in range(11)} == {200}
+
+
+def test_hashing_holds_no_connection(
+    client, factory, staff_user, monkeypatch, count_used_connections
+):
+    headers, connection_counts = factory.create_session_headers(staff_user), []
+
+    def record_connection_count(*_):
+        connection_counts.append(count_used_connections())
+        return "hash"
+
+    monkeypatch.setattr(password_context, "verify", record_connection_count)
+    monkeypatch.setattr(password_context, "hash", record_connection_count)
+
+    sign_in(client, OLD_PASSWORD)
+    change_password(client, headers, currentPassword=OLD_PASSWORD)
+
+    assert connection_counts == [0, 0, 0]
+
+
+def test_password_replaced_during_verification_does_not_sign_in(
+    client, factory, staff_user, monkeypatch
+):
+    def replace_password_and_accept(*_):
+        staff_user.password_hash = password_context.hash(NEW_PASSWORD)
+        factory.save(staff_user)
+        return True
+
+    monkeypatch.setattr(password_context, "verify", replace_password_and_accept)
+
+    assert sign_in(client, OLD_PASSWORD).status_code == 401
 
 
 def test_change_replaces_password_without_trimming_it(client, factory, staff_user):

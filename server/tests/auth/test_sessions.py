@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+import psycopg
 import pytest
 from sqlalchemy import func, select
 
@@ -40,10 +41,11 @@ def test_use_extends_session(client, clock, factory, staff_user):
 
 
 @pytest.mark.parametrize(
-    ("age", "expected_row_count"), [(timedelta(minutes=14), 1), (timedelta(days=91), 0)]
+    ("age", "expected_row_counts"),
+    [(timedelta(minutes=14), [1, 1, 2]), (timedelta(days=91), [0, 0, 0])],
 )
 def test_job_prunes_only_expired_rows(
-    clock, session, factory, staff_user, request_link, run_job, age, expected_row_count
+    clock, session, factory, staff_user, request_link, run_job, age, expected_row_counts
 ):
     factory.create_session_headers(staff_user)
     request_link()
@@ -51,5 +53,19 @@ def test_job_prunes_only_expired_rows(
     clock.shift(age)
     run_job(prune_expired_credentials)
 
-    for model in (StaffSession, MagicLink, AttemptCounter):
-        assert session.scalar(select(func.count()).select_from(model)) == expected_row_count
+    row_counts = [
+        session.scalar(select(func.count()).select_from(model))
+        for model in (StaffSession, MagicLink, AttemptCounter)
+    ]
+    assert row_counts == expected_row_counts
+
+
+def test_job_does_not_wait_for_a_locked_counter(clock, database_url, request_link, run_job):
+    request_link()
+    clock.shift(timedelta(days=1))
+
+    with psycopg.connect(database_url) as connection:
+        connection.execute("SELECT FROM attempt_counters LIMIT 1 FOR UPDATE")
+        run_job(prune_expired_credentials)
+
+        assert connection.execute("SELECT FROM attempt_counters").rowcount == 1

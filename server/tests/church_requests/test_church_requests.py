@@ -5,7 +5,6 @@ import pytest
 from sqlalchemy import func, select
 
 from belfry.church_requests.models import ChurchRequest, ChurchRequestStatus
-from belfry.church_requests.service import ADDRESS_LIMIT
 from belfry.churches.models import ChurchStatus
 
 VALID_BODY = {
@@ -69,11 +68,30 @@ def test_request_for_a_hidden_church_is_refused(client, factory):
     assert send_request(client, churchId=str(church.id)).status_code == 410
 
 
-@pytest.mark.parametrize(("elapsed_minutes", "expected_status"), [(59, 429), (60, 201)])
-def test_address_is_limited_for_an_hour(client, clock, elapsed_minutes, expected_status):
-    for _ in range(ADDRESS_LIMIT.max_attempts):
-        assert send_request(client).status_code == 201
+@pytest.mark.parametrize(
+    ("request_count", "wait_minutes", "expected_status"), [(4, 0, 201), (5, 59, 429), (5, 60, 201)]
+)
+def test_email_sends_five_requests_in_an_hour(
+    client, clock, request_count, wait_minutes, expected_status
+):
+    for _ in range(request_count):
+        send_request(client)
 
-    clock.shift(timedelta(minutes=elapsed_minutes))
+    clock.shift(timedelta(minutes=wait_minutes))
+
+    assert send_request(client).status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    ("request_count", "wait_minutes", "expected_status"),
+    [(9, 0, 201), (10, 59, 429), (10, 60, 201)],
+)
+def test_client_address_sends_ten_requests_in_an_hour(
+    client, clock, request_count, wait_minutes, expected_status
+):
+    for index in range(request_count):
+        send_request(client, email=f"warden{index}@example.org")
+
+    clock.shift(timedelta(minutes=wait_minutes))
 
     assert send_request(client).status_code == expected_status

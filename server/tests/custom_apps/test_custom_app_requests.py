@@ -8,11 +8,6 @@ BODY = {"appName": "St Anne’s", "message": "By Easter, please."}
 
 
 @pytest.fixture
-def church(factory):
-    return factory.create_church()
-
-
-@pytest.fixture
 def call_as_owner(client, factory, church):
     headers = factory.create_owner_headers(church)
     url = build_staff_url(church, "/custom-app")

@@ -142,18 +142,12 @@ def test_new_title_updates_the_pending_reminder(calendar, clock, fetch_pushes):
     assert fetch_pushes(calendar.device) == [expected_push]
 
 
-def test_reminder_follows_a_new_time_zone(calendar, clock, run_job, fetch_pushes):
-    async def move_church_to_paris(_, services):
-        fields = ChurchFields(
-            name="St Anne’s", town="Paris", country="FR", time_zone="Europe/Paris"
-        )
-        async with services.database.open_transaction() as session:
-            await update_church(session, calendar.church.id, fields)
-
+def test_reminder_follows_a_new_time_zone(calendar, clock, call_service, fetch_pushes):
+    fields = ChurchFields(name="St Anne’s", town="Paris", country="FR", time_zone="Europe/Paris")
     calendar.create_event(reminderMinutes=60)
     fetch_pushes(calendar.device)
 
-    run_job(move_church_to_paris)
+    call_service(update_church, calendar.church.id, fields)
     clock.move_to("2027-01-17T08:00:00Z")
 
     pushes = fetch_pushes(calendar.device)

@@ -9,16 +9,6 @@ from tests.factory import build_device_headers
 
 
 @pytest.fixture
-def church(factory):
-    return factory.create_church()
-
-
-@pytest.fixture
-def general_list(factory, church):
-    return factory.create_list(church)
-
-
-@pytest.fixture
 def headers(factory):
     return build_device_headers(factory.create_device())
 

@@ -2,9 +2,10 @@ from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
+import psycopg
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from belfry.app import create_app
 from belfry.churches.models import ChurchStatus
@@ -12,15 +13,15 @@ from belfry.core.clock import get_now
 from belfry.join_codes.service import ADDRESS_LIMIT, DEVICE_LIMIT
 from belfry.production import create_services
 from belfry.subscriptions.models import Follow
+from dev.processes import wait_until
 from tests.factory import build_device_headers
 
 JOIN_CODE = "CANDLE27"
 WRONG_CODE = "CANDLE28"
-
-
-@pytest.fixture
-def church(factory):
-    return factory.create_church()
+COUNT_BLOCKED_QUERIES = text(
+    "SELECT count(*) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 @pytest.fixture
@@ -77,6 +78,12 @@ def test_only_the_fifth_wrong_code_announces_the_lock(client, private_list, devi
     assert [response.headers.get("Retry-After") for response in responses] == [None] * 4 + ["600"]
 
 
+def test_correct_code_is_accepted_after_four_wrong_codes(client, private_list, device):
+    send_wrong_codes(client, private_list, device, count=4)
+
+    assert send_code(client, private_list, device, JOIN_CODE).status_code == 200
+
+
 def test_lock_refuses_the_correct_code_with_the_remaining_time(client, clock, private_list, device):
     send_wrong_codes(client, private_list, device)
     clock.shift(timedelta(minutes=9))
@@ -129,6 +136,47 @@ def test_new_device_ids_cannot_exceed_the_address_limit(client, factory, private
     assert Counter(response.status_code for response in responses) == {403: 50, 429: 5}
 
 
+@pytest.mark.parametrize(
+    ("wrong_count", "wait_minutes", "expected_status"), [(49, 0, 200), (50, 9, 429), (50, 10, 200)]
+)
+def test_fifty_wrong_codes_lock_the_client_address_for_ten_minutes(
+    client, clock, factory, private_list, device, wrong_count, wait_minutes, expected_status
+):
+    for _ in range(wrong_count):
+        send_code(client, private_list, factory.create_device(), WRONG_CODE)
+
+    clock.shift(timedelta(minutes=wait_minutes))
+
+    assert send_code(client, private_list, device, JOIN_CODE).status_code == expected_status
+
+
+def test_join_during_a_code_change_is_checked_against_the_new_code(
+    client, session, database_url, private_list, device
+):
+    with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as connection:
+        connection.execute("UPDATE lists SET join_code = 'ADVENT27'")
+        join = executor.submit(send_code, client, private_list, device, JOIN_CODE)
+        wait_until(lambda: session.scalar(COUNT_BLOCKED_QUERIES) == 1)
+
+    assert join.result().status_code == 403
+
+
+def test_code_change_during_a_join_removes_the_new_subscriber(
+    api, client, session, database_url, private_list, device
+):
+    path, body = f"/lists/{private_list.id}/join-code", {"removeSubscribers": True}
+
+    with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as connection:
+        # The table lock holds the join between its code check and its commit.
+        connection.execute("LOCK TABLE follows IN SHARE MODE")
+        join = executor.submit(send_code, client, private_list, device, JOIN_CODE)
+        wait_until(lambda: session.scalar(COUNT_BLOCKED_QUERIES) == 1)
+        executor.submit(api.call, "POST", path, body)
+        wait_until(lambda: session.scalar(COUNT_BLOCKED_QUERIES) == 2)
+
+    assert (join.result().status_code, api.list_values("/lists", "subscriberCount")) == (200, [0])
+
+
 def test_deleted_list_cannot_be_joined(client, factory, church, device):
     deleted_list = factory.create_private_list(church, join_code=JOIN_CODE, deleted_at=get_now())
 
@@ -144,15 +192,3 @@ def test_list_of_a_hidden_church_cannot_be_joined(client, factory, device):
     private_list = factory.create_private_list(church, join_code=JOIN_CODE)
 
     assert send_code(client, private_list, device, JOIN_CODE).status_code == 410
-
-
-def test_subscriptions_call_cannot_join_a_private_list(client, church, private_list, device):
-    choice = {"listId": str(private_list.id), "subscribed": True, "pushEnabled": True}
-
-    response = client.put(
-        "/subscriptions",
-        json={"churchId": str(church.id), "notifyEnabled": True, "lists": [choice]},
-        headers=build_device_headers(device),
-    )
-
-    assert (response.status_code, response.json()["code"]) == (403, "join_code_required")

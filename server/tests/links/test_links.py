@@ -10,11 +10,6 @@ from tests.staff_api import StaffApi
 URL = "https://example.org/"
 
 
-@pytest.fixture
-def api(client, factory):
-    return StaffApi(client, factory)
-
-
 def create_link(api, **values):
     return api.call("POST", "/links", {"title": "Give online", "url": URL} | values)
 
@@ -97,14 +92,14 @@ def test_retried_creation_makes_one_link(api):
 
 
 def test_creation_cannot_reuse_id_of_another_church_link(api, client, factory):
-    link_id = create_link(StaffApi(client, factory)).json()["id"]
+    link_id = create_link(StaffApi(client, factory, factory.create_church())).json()["id"]
 
     assert create_link(api, id=link_id).status_code == 409
 
 
 @pytest.mark.parametrize("method", ["GET", "PUT", "DELETE"])
 def test_link_of_another_church_is_not_found(api, client, factory, method):
-    link_id = create_link(StaffApi(client, factory)).json()["id"]
+    link_id = create_link(StaffApi(client, factory, factory.create_church())).json()["id"]
 
     assert api.call(method, f"/links/{link_id}", {}).status_code == 404
 

@@ -5,12 +5,6 @@ import pytest
 from belfry.core.limits import MAX_LISTS_PER_CHURCH
 from belfry.lists.models import ChurchList
 from tests.factory import build_device_headers
-from tests.staff_api import StaffApi
-
-
-@pytest.fixture
-def api(client, factory):
-    return StaffApi(client, factory)
 
 
 @pytest.fixture

@@ -6,19 +6,8 @@ from sqlalchemy import select
 
 from belfry.subscriptions.models import Follow, Subscription
 from tests.factory import build_device_headers
-from tests.staff_api import StaffApi
 
 GENERATED_CODE_PATTERN = re.compile(r"[2-9A-HJKMNP-Z]{8}")
-
-
-@pytest.fixture
-def api(client, factory):
-    return StaffApi(client, factory)
-
-
-@pytest.fixture
-def general(api, factory):
-    return factory.create_list(api.church)
 
 
 @pytest.fixture
@@ -56,18 +45,18 @@ def test_replacing_code_can_remove_subscribers(api, council, remove_subscribers,
     assert church_list["subscriberCount"] == expected_count
 
 
-def test_public_list_has_no_code_to_replace(api, general):
-    response = api.call("POST", f"/lists/{general.id}/join-code", {})
+def test_public_list_has_no_code_to_replace(api, general_list):
+    response = api.call("POST", f"/lists/{general_list.id}/join-code", {})
 
     assert response.json()["code"] == "list_not_private"
 
 
-def test_making_list_private_removes_subscribers_and_their_posts(api, factory, general):
-    factory.create_post(general)
-    device_headers = build_device_headers(factory.create_subscriber(general))
+def test_making_list_private_removes_subscribers_and_their_posts(api, factory, general_list):
+    factory.create_post(general_list)
+    device_headers = build_device_headers(factory.create_subscriber(general_list))
     cursor = api.sync(device_headers).json()["cursor"]
 
-    response = api.call("PUT", f"/lists/{general.id}", {"visibility": "private"})
+    response = api.call("PUT", f"/lists/{general_list.id}", {"visibility": "private"})
 
     delta = api.sync(device_headers, cursor).json()
     assert response.json()["subscriberCount"] == 0
@@ -80,15 +69,19 @@ def test_making_list_public_keeps_subscribers_and_drops_code(api, council):
     assert (church_list["joinCode"], church_list["subscriberCount"]) == (None, 1)
 
 
-def test_deleting_list_removes_subscriptions(api, session, general, council):
+def test_deleting_list_removes_subscriptions(api, session, general_list, council):
     api.call("DELETE", f"/lists/{council.id}")
 
     assert get_push_settings(session, council.id) == {}
 
 
-def test_new_list_subscribes_only_followers_with_a_subscription(api, factory, session, general):
-    subscriber = factory.create_subscriber(general, factory.create_list(api.church, name="Youth"))
-    muted_subscriber = factory.create_subscriber(general, push_enabled=False)
+def test_new_list_subscribes_only_followers_with_a_subscription(
+    api, factory, session, general_list
+):
+    subscriber = factory.create_subscriber(
+        general_list, factory.create_list(api.church, name="Youth")
+    )
+    muted_subscriber = factory.create_subscriber(general_list, push_enabled=False)
     other_subscriber = factory.create_subscriber(factory.create_list(factory.create_church()))
     factory.save(Follow(device_id=other_subscriber.id, church_id=api.church.id))
 
@@ -101,17 +94,19 @@ def test_new_list_subscribes_only_followers_with_a_subscription(api, factory, se
 
 
 @pytest.mark.parametrize("body", [{}, {"subscribeFollowers": True, "visibility": "private"}])
-def test_new_list_is_empty_if_private_or_not_asked(api, factory, general, body):
-    factory.create_subscriber(general)
+def test_new_list_is_empty_if_private_or_not_asked(api, factory, general_list, body):
+    factory.create_subscriber(general_list)
 
     response = api.call("POST", "/lists", {"name": "Choir"} | body)
 
     assert response.json()["subscriberCount"] == 0
 
 
-def test_no_concurrent_subscription_survives_making_list_private(api, client, factory, general):
+def test_no_concurrent_subscription_survives_making_list_private(
+    api, client, factory, general_list
+):
     devices = [factory.create_device() for _ in range(12)]
-    choice = {"listId": str(general.id), "subscribed": True, "pushEnabled": True}
+    choice = {"listId": str(general_list.id), "subscribed": True, "pushEnabled": True}
     body = {"churchId": str(api.church.id), "notifyEnabled": True, "lists": [choice]}
 
     with ThreadPoolExecutor(max_workers=6) as executor:
@@ -119,6 +114,8 @@ def test_no_concurrent_subscription_survives_making_list_private(api, client, fa
             headers = build_device_headers(device)
             executor.submit(client.put, "/subscriptions", json=body, headers=headers)
             if index == len(devices) // 2:
-                executor.submit(api.call, "PUT", f"/lists/{general.id}", {"visibility": "private"})
+                executor.submit(
+                    api.call, "PUT", f"/lists/{general_list.id}", {"visibility": "private"}
+                )
 
     assert api.list_values("/lists", "subscriberCount") == [0]

@@ -1,11 +1,15 @@
 from io import BytesIO
+from unittest.mock import AsyncMock
 
 import pytest
 from PIL import Image, ImageDraw
 
+from belfry.adapters.disk_storage import DiskFileStorage
+from belfry.adapters.storage_common import StorageUnavailableError
 from belfry.core.limits import MAX_ATTACHMENT_BYTES
+from belfry.file_deletions.jobs import delete_due_files
 from tests.factory import build_device_headers
-from tests.staff_api import StaffApi
+from tests.sample_files import encode_image
 
 RED = (200, 0, 0)
 WHITE = (255, 255, 255)
@@ -13,33 +17,17 @@ WHITE = (255, 255, 255)
 COLOR_TOLERANCE = 12
 
 
-@pytest.fixture
-def api(client, factory):
-    return StaffApi(client, factory)
-
-
-def encode_image(image, image_format="png"):
-    output = BytesIO()
-    image.save(output, image_format)
-    return output.getvalue()
-
-
 def upload_logo(api, data):
     return api.call("PUT", "/logo", files={"file": ("logo.png", data, "image/png")})
 
 
 def upload_image(api, image=None):
-    return upload_logo(api, encode_image(image or Image.new("RGB", (64, 64), RED))).json()[
-        "logoUrl"
-    ]
+    content = encode_image(image or Image.new("RGB", (64, 64), RED), "png")
+    return upload_logo(api, content).json()["logoUrl"]
 
 
 def download_image(client, logo_url, variant="header"):
     return Image.open(BytesIO(client.get(logo_url, params={"variant": variant}).content))
-
-
-def list_stored_files(settings):
-    return [path for path in settings.storage_directory.rglob("*") if path.is_file()]
 
 
 def test_uploaded_logo_reaches_reader_at_next_sync(api, factory):
@@ -91,25 +79,68 @@ def test_transparent_logo_gets_contrasting_background(api, client, color, expect
 
 
 def test_fully_transparent_logo_is_accepted(api):
-    assert upload_logo(api, encode_image(Image.new("RGBA", (8, 8)))).status_code == 200
+    assert upload_logo(api, encode_image(Image.new("RGBA", (8, 8)), "png")).status_code == 200
 
 
-def test_replacement_has_new_address_and_deletes_old_files(api, client, settings):
+def test_replacement_has_new_address_and_deletes_old_files(api, client, list_kept_files):
     old_url = upload_image(api)
 
     new_url = upload_image(api)
+    kept_files = list_kept_files()
 
     assert (client.get(old_url).status_code, client.get(new_url).status_code) == (404, 200)
-    assert len(list_stored_files(settings)) == 2
+    assert len(kept_files) == 2
 
 
-def test_removal_clears_address_and_deletes_files(api, settings):
+def test_removal_clears_address_and_deletes_files(api, list_kept_files):
     upload_image(api)
 
     assert api.call("DELETE", "/logo").status_code == 204
 
     assert api.call("GET", "/profile").json()["logoUrl"] is None
-    assert list_stored_files(settings) == []
+    assert list_kept_files() == []
+
+
+def test_failed_deletion_is_retried(api, run_job, list_kept_files):
+    upload_image(api)
+    api.call("DELETE", "/logo")
+    failing_storage = AsyncMock(delete=AsyncMock(side_effect=StorageUnavailableError("Offline")))
+
+    with pytest.raises(StorageUnavailableError):
+        run_job(delete_due_files, file_storage=failing_storage)
+
+    assert list_kept_files() == []
+
+
+def test_half_stored_upload_leaves_no_file(api, monkeypatch, list_kept_files):
+    save_file = DiskFileStorage.save
+
+    async def fail_on_header(storage, key, source):
+        if "header" in key:
+            raise StorageUnavailableError("The disk is full")
+        await save_file(storage, key, source)
+
+    monkeypatch.setattr(DiskFileStorage, "save", fail_on_header)
+
+    response = upload_logo(api, encode_image(Image.new("RGB", (8, 8)), "png"))
+
+    assert (response.status_code, list_kept_files()) == (503, [])
+
+
+def test_job_keeps_the_files_of_an_upload_in_progress(
+    api, monkeypatch, settings, services, list_stored_files
+):
+    save_file = DiskFileStorage.save
+
+    async def save_and_run_job(storage, key, source):
+        await save_file(storage, key, source)
+        await delete_due_files(settings, services)
+
+    monkeypatch.setattr(DiskFileStorage, "save", save_and_run_job)
+
+    upload_image(api)
+
+    assert len(list_stored_files()) == 2
 
 
 @pytest.mark.parametrize(
@@ -117,7 +148,7 @@ def test_removal_clears_address_and_deletes_files(api, settings):
     [
         (b"<svg xmlns='http://www.w3.org/2000/svg'/>", "unsupported_file_type"),
         (b"", "unsupported_file_type"),
-        (encode_image(Image.linear_gradient("L"))[:100], "damaged_file"),
+        (encode_image(Image.linear_gradient("L"), "png")[:100], "damaged_file"),
     ],
     ids=["svg", "empty", "truncated"],
 )

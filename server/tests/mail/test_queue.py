@@ -19,13 +19,8 @@ class FailingEmailSender:
 
 
 @pytest.fixture
-def queue_emails(client, services):
-    async def queue_in_transaction(emails):
-        async with services.database.open_transaction() as session:
-            for email in emails:
-                await queue_email(session, email)
-
-    return lambda *emails: client.portal.call(queue_in_transaction, emails)
+def queue_emails(call_service):
+    return lambda *emails: [call_service(queue_email, email) for email in emails]
 
 
 def test_failed_email_is_logged_without_its_text(queue_emails, run_job, caplog):
@@ -74,12 +69,12 @@ def test_parallel_jobs_send_each_email_once(queue_emails, run_job, email_sender)
     assert sorted(email_sender.sent_emails, key=lambda email: email.recipient) == emails
 
 
-def test_job_holds_no_connection_while_sending(queue_emails, run_job, services):
+def test_job_holds_no_connection_while_sending(queue_emails, run_job, count_used_connections):
     queue_emails(EMAIL)
     connection_counts = []
 
     async def record_connection_count(_):
-        connection_counts.append(services.database.write_engine.pool.checkedout())
+        connection_counts.append(count_used_connections())
 
     run_job(send_queued_emails, email_sender=SimpleNamespace(send=record_connection_count))
 

@@ -37,7 +37,7 @@ def test_creation_cannot_take_over_the_id_of_another_churchs_draft(editor, other
 
 
 def test_refuses_a_list_of_another_church(editor, other_church_editor):
-    list_ids = [str(other_church_editor.church_list.id)]
+    list_ids = [str(other_church_editor.general_list.id)]
 
     responses = [
         editor.create_post(listIds=list_ids),

@@ -4,7 +4,9 @@ from datetime import timedelta
 import pytest
 
 from belfry.core.clock import get_now
+from belfry.push.jobs import send_due_pushes
 from tests.factory import build_staff_url
+from tests.push_helpers import list_pushes
 
 
 def test_published_post_reaches_a_subscriber_with_one_push(editor, sync_reader, run_scheduler):
@@ -86,10 +88,10 @@ def test_cannot_publish_to_deleted_lists_only(editor, factory, church):
     assert response.json()["fields"] == {"listIds": "too_short"}
 
 
-def test_stores_a_repeated_list_once(editor, church_list):
-    post = editor.create_post(listIds=[str(church_list.id)] * 2).json()
+def test_stores_a_repeated_list_once(editor, general_list):
+    post = editor.create_post(listIds=[str(general_list.id)] * 2).json()
 
-    assert post["listIds"] == [str(church_list.id)]
+    assert post["listIds"] == [str(general_list.id)]
 
 
 def test_edit_keeps_the_position_and_pushes_nothing(editor, clock, sync_reader, run_scheduler):
@@ -123,10 +125,10 @@ def test_withdrawal_removes_the_post_and_its_unsent_push(editor, sync_reader, ru
     assert run_scheduler() == []
 
 
-def test_can_withdraw_a_post_whose_list_was_deleted(editor, factory, church_list):
+def test_can_withdraw_a_post_whose_list_was_deleted(editor, factory, general_list):
     post = editor.create_post(status="published").json()
-    church_list.deleted_at = get_now()
-    factory.save(church_list)
+    general_list.deleted_at = get_now()
+    factory.save(general_list)
 
     assert editor.update_post(post, status="withdrawn").status_code == 200
 
@@ -139,6 +141,19 @@ def test_republishing_pushes_nothing(editor, sync_reader, run_scheduler):
 
     assert len(sync_reader().json()["posts"]) == 1
     assert run_scheduler() == []
+
+
+@pytest.mark.parametrize("is_sent", [False, True])
+def test_republishing_does_not_revive_the_first_push(client, editor, reader, run_job, is_sent):
+    post = editor.create_post(status="published", sendPush=True).json()
+    if is_sent:
+        run_job(send_due_pushes)
+    post = editor.update_post(post, status="withdrawn").json()
+
+    editor.update_post(post, status="published").raise_for_status()
+    run_job(send_due_pushes)
+
+    assert list_pushes(client, reader) == []
 
 
 @pytest.mark.parametrize(

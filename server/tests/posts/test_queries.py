@@ -19,8 +19,8 @@ def test_filters_by_status(editor):
     assert editor.list_titles(status="draft") == ["Draft"]
 
 
-def test_pages_return_each_post_of_one_instant_once(editor, factory, church_list):
-    expected_ids = {str(factory.create_post(church_list).id) for _ in range(PAGE_SIZE + 1)}
+def test_pages_return_each_post_of_one_instant_once(editor, factory, general_list):
+    expected_ids = {str(factory.create_post(general_list).id) for _ in range(PAGE_SIZE + 1)}
 
     first_page = editor.send_request("GET", "/posts").json()
     params = {"cursor": first_page["nextCursor"]}
@@ -35,9 +35,9 @@ def test_refuses_a_malformed_cursor(editor):
     assert editor.send_request("GET", "/posts", params={"cursor": "x"}).status_code == 422
 
 
-def test_counts_the_churchs_posts_by_status(editor, other_church_editor, factory, church_list):
+def test_counts_the_churchs_posts_by_status(editor, other_church_editor, factory, general_list):
     for status in [PostStatus.PUBLISHED, PostStatus.PUBLISHED, PostStatus.WITHDRAWN]:
-        factory.create_post(church_list, status=status)
+        factory.create_post(general_list, status=status)
     editor.create_post()
     other_church_editor.create_post()
 
@@ -46,13 +46,13 @@ def test_counts_the_churchs_posts_by_status(editor, other_church_editor, factory
     assert counts == {"draft": 1, "scheduled": 0, "published": 2, "withdrawn": 1}
 
 
-def test_audience_counts_each_reachable_phone_once(editor, factory, church, church_list):
+def test_audience_counts_each_reachable_phone_once(editor, factory, church, general_list):
     youth_list = factory.create_list(church, name="Youth")
-    factory.create_subscriber(church_list, youth_list)
+    factory.create_subscriber(general_list, youth_list)
     factory.create_subscriber(youth_list)
-    factory.create_subscriber(church_list, push_enabled=False)
-    factory.create_subscriber(church_list, notify_enabled=False)
-    params = {"listIds": [str(church_list.id), str(youth_list.id)]}
+    factory.create_subscriber(general_list, push_enabled=False)
+    factory.create_subscriber(general_list, notify_enabled=False)
+    params = {"listIds": [str(general_list.id), str(youth_list.id)]}
 
     response = editor.send_request("GET", "/push-audience", params=params)
 

@@ -1,14 +1,16 @@
+import json
 import signal
 from uuid import uuid4
 
 import httpx2
 import pytest
+from websockets import ConnectionClosed
 from websockets.sync.client import connect
 
 from belfry.church_requests.service import ADDRESS_LIMIT
 from dev.processes import run_servers
 
-CHURCH_REQUEST = {"churchName": "Zion", "town": "Ripon", "country": "GB", "email": "a@example.org"}
+CHURCH_REQUEST = {"churchName": "Zion", "town": "Ripon", "country": "GB"}
 
 
 @pytest.mark.parametrize(
@@ -24,7 +26,8 @@ def test_forwarded_address_counts_only_from_a_trusted_proxy(
 
         def get_request_status(forwarded_for):
             headers = {"X-Forwarded-For": forwarded_for}
-            return client.post("/church-requests", json=CHURCH_REQUEST, headers=headers).status_code
+            body = CHURCH_REQUEST | {"email": f"{uuid4()}@example.org"}
+            return client.post("/church-requests", json=body, headers=headers).status_code
 
         for _ in range(ADDRESS_LIMIT.max_attempts):
             get_request_status("203.0.113.1")
@@ -32,6 +35,18 @@ def test_forwarded_address_counts_only_from_a_trusted_proxy(
         # A proxy appends the real address to whatever the client sent.
         assert get_request_status("198.51.100.9, 203.0.113.1") == 429
         assert get_request_status("203.0.113.2") == expected_status
+
+
+def test_socket_message_is_at_most_4096_bytes(database_url, session):
+    def send_greeting(server, size_bytes):
+        with connect(server.live_url, proxy=None) as socket:
+            socket.send(json.dumps({"deviceId": str(uuid4())}).ljust(size_bytes))
+            return json.loads(socket.recv())
+
+    with run_servers(database_url) as [server]:
+        assert send_greeting(server, 4096) == {"type": "ready"}
+        with pytest.raises(ConnectionClosed, match="1009"):
+            send_greeting(server, 4097)
 
 
 def test_log_has_route_templates_and_no_credential(database_url, factory, capfd):

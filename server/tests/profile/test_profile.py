@@ -1,12 +1,6 @@
 import pytest
 
 from tests.factory import build_device_headers
-from tests.staff_api import StaffApi
-
-
-@pytest.fixture
-def api(client, factory):
-    return StaffApi(client, factory)
 
 
 def update_profile(api, **values):

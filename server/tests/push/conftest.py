@@ -4,16 +4,6 @@ from tests.push_helpers import Publisher
 
 
 @pytest.fixture
-def church(factory):
-    return factory.create_church()
-
-
-@pytest.fixture
-def general_list(factory, church):
-    return factory.create_list(church)
-
-
-@pytest.fixture
 def youth_list(factory, church):
     return factory.create_list(church, name="Youth")
 

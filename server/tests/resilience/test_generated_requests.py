@@ -4,7 +4,7 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
-from tests.resilience.church_rows import create_church_rows
+from tests.church_rows import create_church_rows
 from tests.resilience.contract import check_response
 from tests.resilience.request_template import RequestTemplate
 from tests.staff_routes import ROUTES
@@ -38,8 +38,8 @@ ANY_VALUE = st.one_of(
 
 
 @pytest.fixture
-def template(route, client, factory):
-    return RequestTemplate.build(route, *create_church_rows(factory, row_count=1))
+def template(route, client, factory, church):
+    return RequestTemplate.build(route, *create_church_rows(factory, church))
 
 
 @pytest.mark.parametrize("route", ROUTES, ids=str)

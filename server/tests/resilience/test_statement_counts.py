@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import event
 
-from tests.resilience.church_rows import create_church_rows
+from tests.church_rows import create_church_rows
 from tests.resilience.request_template import RequestTemplate
 from tests.staff_routes import ROUTES
 
@@ -17,7 +17,9 @@ def count_statements(client, factory, services):
         )
 
     def send_and_count(route, row_count):
-        template = RequestTemplate.build(route, *create_church_rows(factory, row_count))
+        template = RequestTemplate.build(
+            route, *create_church_rows(factory, factory.create_church(), row_count)
+        )
         statements.clear()
         template.send(client, {})
         return len(statements)

@@ -1,16 +1,10 @@
 """Walks every staff route of the OpenAPI document, so a new route is covered without an edit."""
 
-from datetime import datetime, timedelta
-
 import pytest
 from sqlalchemy import select
 
-from belfry.attachments.models import Attachment
-from belfry.core.clock import get_now
 from belfry.core.database import Base
-from belfry.events.models import Event
-from belfry.links.models import Link
-from belfry.push.models import PushKind, PushMessage, PushStatus
+from tests.church_rows import create_church_rows
 from tests.staff_routes import STAFF_ROUTES
 
 ACCOUNT_PATH_PREFIXES = ("/auth/", "/staff/account")
@@ -27,51 +21,10 @@ ROW_ROUTES = [route for route in CHURCH_ROUTES if len(route.path_parameter_names
 
 
 @pytest.fixture
-def church(factory):
-    return factory.create_church()
-
-
-@pytest.fixture
-def ids(factory, church):
-    """Rows of `church`, keyed by the names of the parameters and fields that refer to them."""
-    church_list = factory.create_private_list(church)
-    post = factory.create_post(church_list)
-    factory.save(
-        PushMessage(
-            key=f"post:{post.id}",
-            kind=PushKind.POST,
-            church_id=church.id,
-            list_ids=post.list_ids,
-            post_id=post.id,
-            text=post.title,
-            status=PushStatus.FAILED,
-            expires_at=get_now() + timedelta(days=1),
-        )
-    )
-    local_start = datetime.fromisoformat("2027-02-07T10:00")
-    rows = {
-        "churchId": church,
-        "listId": church_list,
-        "postId": post,
-        "staffUserId": factory.create_staff_user(church),
-        "linkId": Link(church_id=church.id, title="Give", url="https://example.org", sort_order=0),
-        "eventId": Event(
-            church_id=church.id,
-            list_ids=[church_list.id],
-            title="Evensong",
-            local_start=local_start,
-            local_end=local_start,
-        ),
-        "attachmentId": Attachment(
-            post_id=post.id,
-            file_name="notice.pdf",
-            mime_type="application/pdf",
-            size_bytes=1,
-            storage_key="notice",
-        ),
-    }
-    ids = {name: str(factory.save(row).id) for name, row in rows.items()}
-    return ids | {"listIds": [ids["listId"]]}
+def ids(factory, church, clock):
+    """`clock` keeps the example date inside the calendar window."""
+    values, _ = create_church_rows(factory, church)
+    return values
 
 
 @pytest.fixture

@@ -10,11 +10,6 @@ from tests.factory import build_staff_url
 
 
 @pytest.fixture
-def church(factory):
-    return factory.create_church()
-
-
-@pytest.fixture
 def owner(factory, church):
     return factory.create_staff_user(church, StaffRole.OWNER, password="owner password")
 
@@ -22,19 +17,6 @@ def owner(factory, church):
 @pytest.fixture
 def headers(factory, owner):
     return factory.create_session_headers(owner)
-
-
-@pytest.fixture
-def call_service(client, services):
-    """Call `function(session, ...)` in a transaction of its own."""
-
-    async def call_in_transaction(function, arguments, options):
-        async with services.database.open_transaction() as session:
-            return await function(session, *arguments, **options)
-
-    return lambda function, *arguments, **options: client.portal.call(
-        call_in_transaction, function, arguments, options
-    )
 
 
 def build_editor_url(church, staff_user):

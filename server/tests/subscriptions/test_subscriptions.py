@@ -9,11 +9,6 @@ from belfry.devices.models import Device
 from tests.factory import build_device_headers
 
 
-@pytest.fixture
-def church(factory):
-    return factory.create_church()
-
-
 def build_choice(church_list, subscribed=True, push_enabled=True):
     return {"listId": str(church_list.id), "subscribed": subscribed, "pushEnabled": push_enabled}
 
@@ -48,7 +43,9 @@ def test_list_that_is_not_named_stays_as_it_is(client, factory, church):
 def test_private_list_is_refused_to_a_non_member(client, factory, church):
     choice = build_choice(factory.create_private_list(church))
 
-    assert put_choices(client, factory.create_device(), church, choice).status_code == 403
+    response = put_choices(client, factory.create_device(), church, choice)
+
+    assert (response.status_code, response.json()["code"]) == (403, "join_code_required")
 
 
 def test_member_can_mute_a_private_list(client, factory, church):

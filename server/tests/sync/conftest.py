@@ -4,16 +4,6 @@ from tests.factory import build_device_headers, build_staff_url
 
 
 @pytest.fixture
-def church(factory):
-    return factory.create_church()
-
-
-@pytest.fixture
-def general_list(factory, church):
-    return factory.create_list(church)
-
-
-@pytest.fixture
 def device(factory, general_list):
     return factory.create_subscriber(general_list)
 

@@ -77,6 +77,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("push_token", name=op.f("uq_devices_push_token")),
     )
     op.create_table(
+        "file_deletions",
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("storage_key", name=op.f("pk_file_deletions")),
+    )
+    op.create_index(op.f("ix_file_deletions_due_at"), "file_deletions", ["due_at"], unique=False)
+    op.create_table(
         "operators",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -531,6 +538,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_push_deliveries_device_id"), table_name="push_deliveries")
     op.drop_table("push_deliveries")
     op.drop_table("operators")
+    op.drop_index(op.f("ix_file_deletions_due_at"), table_name="file_deletions")
+    op.drop_table("file_deletions")
     op.drop_table("devices")
     op.drop_index(
         "ix_churches_search_terms",
