@@ -141,9 +141,9 @@ test('changes the display name', async () => {
 });
 
 test.each([
-  [undefined, 'Welcome back'],
-  [new StubError(409, 'last_owner'), /You are the only owner/],
-])('deletes the account unless the server refuses: %#', async (response, expectedText) => {
+  ['deletes the account', undefined, 'Welcome back'],
+  ['keeps the account of a last owner', new StubError(409, 'last_owner'), /You are the only owner/],
+])('%s', async (_title, response, expectedText) => {
   await renderAccount({ 'DELETE /staff/account': () => response });
 
   await pressButton('Delete my account');

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import type { StaffEventDetail } from '@/api/generated/types.gen';
 import { routes } from '@/navigation/routes';
 
 import { captureContent, captureFallbackStates, captureState } from './capture';
@@ -76,6 +77,25 @@ test('staff events and the event editor', async ({ backend, openPhone }) => {
   await expect(page.getByText('This event has been deleted')).toBeVisible();
   await captureState(page, 'event-editor-deleted');
   await captureFallbackStates(page, 'event-editor-opening', '/staff/churches/*/events/*');
+});
+
+test('an event that another editor has changed', async ({ backend, openPhone }) => {
+  const church = await backend.createChurch();
+  const times = { start: '2090-07-01T10:00', end: '2090-07-01T12:00' };
+  const input = { title: 'Summer fair', listIds: [church.listIds.General], ...times };
+  const { id, version } = await backend.callAsOwner<StaffEventDetail>(
+    church,
+    'POST',
+    '/events',
+    input,
+  );
+  const staffSession = await backend.signIn(church);
+  const page = await openPhone(routes.editEvent(church.id, id), { staffSession });
+  await page.getByRole('textbox', { name: 'Title' }).fill('Summer fête');
+  await backend.callAsOwner(church, 'PUT', `/events/${id}`, { ...input, title: 'Fair', version });
+  await getButton(page, 'Save event').click();
+  await expect(page.getByText('This event has changed')).toBeVisible();
+  await captureState(page, 'event-editor-conflict');
 });
 
 test('new event and staff states', async ({ backend, openPhone }) => {

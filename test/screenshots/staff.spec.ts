@@ -4,6 +4,7 @@ import { routes } from '@/navigation/routes';
 
 import { captureContent, captureFallbackStates, captureState } from './capture';
 import { LINK_PATTERN, openAppFromSignInPage, waitForEmailMatch } from '../e2e/support/emails';
+import { API_URL } from '../e2e/support/environment';
 import { test } from '../e2e/support/fixtures';
 import { getButton } from '../e2e/support/phone';
 
@@ -64,6 +65,20 @@ test('dashboard', async ({ backend, openPhone }) => {
   await expect(getButton(page, 'Published posts: 0')).toBeVisible();
   await captureState(page, 'dashboard-empty');
   await captureFallbackStates(page, 'dashboard', '/staff/churches/*/dashboard');
+});
+
+test('dashboard of a hidden church', async ({ backend, openPhone }) => {
+  const church = await backend.createChurch({ name: 'St Anne’s' });
+  const staffSession = await backend.signIn(church);
+  const { staffUser } = staffSession;
+  const churches = staffUser.churches.map((ownChurch) => ({ ...ownChurch, status: 'hidden' }));
+  const page = await openPhone(routes.dashboard(church.id), { staffSession });
+  await page.route(`${API_URL}/staff/account`, (route) =>
+    route.fulfill({ json: { ...staffUser, churches } }),
+  );
+  await page.reload();
+  await expect(page.getByText('Hidden from readers')).toBeVisible();
+  await captureState(page, 'dashboard-hidden');
 });
 
 test('editors', async ({ backend, openPhone }) => {

@@ -44,7 +44,7 @@ test('writing a post', async ({ backend, openPhone }) => {
   const options = { deviceId, staffSession: await backend.signIn(church) };
   const page = await openPhone(routes.newPost(church.id), { ...options, ...NOTIFICATIONS_GRANTED });
   await expect(page.getByRole('checkbox', { name: 'General' })).toBeVisible();
-  await captureState(page, 'post-editor-new');
+  await captureContent(page, 'post-editor-new');
   await getButton(page, 'Publish').click();
   await captureState(page, 'post-editor-invalid');
 

@@ -10,6 +10,7 @@ import { TextField } from '@/components/ui/TextField';
 import { saveAccountUpdate } from '@/features/staff/data/account.repository';
 import { buildRequiredTextRule } from '@/forms/rules';
 import { showServerErrors } from '@/forms/serverErrors';
+import { showToast } from '@/store/toast';
 
 const nameSchema = z.object({
   displayName: buildRequiredTextRule(
@@ -25,7 +26,10 @@ export function NameSheet({ account, onClose }: { account: StaffAccount; onClose
   });
   const save = useMutation({
     mutationFn: saveAccountUpdate,
-    onSuccess: onClose,
+    onSuccess: () => {
+      onClose();
+      showToast('Name saved');
+    },
     onError: (error) => showServerErrors(form, error),
   });
 

@@ -20,7 +20,7 @@ import { JoinCodePanel } from './JoinCodePanel';
 
 const VISIBILITY_STYLES = {
   public: { label: 'Public', icon: Newspaper, tileTone: 'accent', badgeTone: 'success' },
-  private: { label: 'Private', icon: Lock, tileTone: 'info', badgeTone: 'info' },
+  private: { label: 'Private', icon: Lock, tileTone: 'link', badgeTone: 'link' },
 } as const;
 
 interface StaffListCardProps {

@@ -57,7 +57,9 @@ export function EventEditor({ header, eventId, lists, event }: EventEditorProps)
       {isRestored && <RestoredNotice />}
       <TextField control={control} name="title" label="Title" />
       {event && <EventDates event={event} />}
-      {event?.recurrence && <Notice message="Changes to this event apply to all of its dates." />}
+      {event?.recurrence && (
+        <Notice message="Changes apply to every date of this event, and notify nobody." />
+      )}
       <TimeFields form={form} />
       <RepeatFields control={control} today={today} />
       <TextField control={control} name="location" label="Location" icon={MapPin} isOptional />

@@ -21,7 +21,7 @@ import {
 const RESULT_MESSAGES: Record<OccurrenceChange, string> = {
   cancelAndNotify: 'Cancelled. We’re telling subscribers.',
   cancel: 'Cancelled',
-  restore: 'It’s back on',
+  restore: 'It’s back on. Write a post if you want to tell people.',
 };
 
 interface OccurrenceRowProps {

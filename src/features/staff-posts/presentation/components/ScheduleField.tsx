@@ -4,6 +4,7 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { VStack } from '@/components/ui/Stack';
+import { ChurchTimeNote } from '@/features/events/presentation/components/ChurchTimeNote';
 import { useStaffChurch } from '@/features/staff/presentation/hooks/useStaffChurch';
 
 import type { PostFormValues } from '../../domain/postForm';
@@ -15,7 +16,7 @@ const OPTIONS = [
 ];
 
 export function ScheduleField({ control }: { control: Control<PostFormValues> }) {
-  const { timeZone } = useStaffChurch();
+  const church = useStaffChurch();
   const { field: isScheduled } = useController({ control, name: 'isScheduled' });
   const { field: publishAt, fieldState } = useController({ control, name: 'publishAt' });
   const [date = '', time = ''] = publishAt.value.split('T');
@@ -42,10 +43,10 @@ export function ScheduleField({ control }: { control: Control<PostFormValues> })
             label="Time"
             mode="time"
             value={time}
-            helper={`The time at your church (${timeZone.replaceAll('_', ' ')}).`}
             error={fieldState.error?.message}
             onChange={(newTime) => publishAt.onChange(`${date}T${newTime}`)}
           />
+          <ChurchTimeNote church={church} />
         </>
       )}
     </VStack>

@@ -1,5 +1,6 @@
 import type { PostStatus, PostStatusCounts } from '@/api/generated/types.gen';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
+import { HStack } from '@/components/ui/Stack';
 
 const FILTERS: { status: PostStatus; label: string }[] = [
   { status: 'draft', label: 'Drafts' },
@@ -14,9 +15,10 @@ interface StatusFilterProps {
   onChange: (status: PostStatus | undefined) => void;
 }
 
+/** The chips wrap, so that a status that the dashboard selected is never outside the viewport. */
 export function StatusFilter({ counts, value, onChange }: StatusFilterProps) {
   return (
-    <ChipRow label="Show posts">
+    <HStack gap="sm" wraps role="radiogroup" aria-label="Show posts">
       <Chip label="All" isSelected={!value} onPress={() => onChange(undefined)} />
       {FILTERS.map(({ status, label }) => (
         <Chip
@@ -26,6 +28,6 @@ export function StatusFilter({ counts, value, onChange }: StatusFilterProps) {
           onPress={() => onChange(status)}
         />
       ))}
-    </ChipRow>
+    </HStack>
   );
 }

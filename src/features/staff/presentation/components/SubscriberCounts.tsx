@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import Users from 'lucide-react-native/icons/users';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 
 import type { StaffList } from '@/api/generated/types.gen';
 import { AppText } from '@/components/ui/AppText';
@@ -25,7 +25,7 @@ export function SubscriberCounts({ lists, followerCount }: SubscriberCountsProps
           {lists.map(({ id, name, visibility, subscriberCount }) => (
             <Row
               key={id}
-              icon={visibility === 'private' ? Lock : Users}
+              icon={visibility === 'private' ? Lock : Newspaper}
               tone={visibility === 'private' ? 'link' : 'accent'}
               title={name}
               subtitle={joinParts(
