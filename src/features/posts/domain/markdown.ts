@@ -8,6 +8,12 @@ export const markdownParser = new MarkdownIt({ linkify: true, typographer: false
   'image',
 );
 
+/** A heading or a list item has no final punctuation, and would run into the next block. */
+function getSeparator(precedingText: string): string {
+  if (precedingText === '') return '';
+  return /[.!?:;,…]["”’)]?$/.test(precedingText) ? ' ' : ' · ';
+}
+
 /** Returns the start of `body` as plain text on one line. */
 export function buildPreviewText(body: string): string {
   return markdownParser
@@ -19,7 +25,7 @@ export function buildPreviewText(body: string): string {
             .join('')
         : block.content,
     )
-    .join(' ')
-    .replace(/\s+/g, ' ')
-    .trim();
+    .map((text) => text.replace(/\s+/g, ' ').trim())
+    .filter((text) => text !== '')
+    .reduce((preview, text) => `${preview}${getSeparator(preview)}${text}`, '');
 }
