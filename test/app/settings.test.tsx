@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { markOccurrenceAdded } from '@/features/events/data/addedOccurrences.storage';
 import { buildDatedOccurrence } from '@/features/events/domain/occurrences';
+import { showPush } from '@/features/notifications/data/push.repository';
 import { loadChurchCache } from '@/features/sync/data/churchCache.storage';
 import { routes } from '@/navigation/routes';
 import { getDeviceId } from '@/store/deviceId';
@@ -10,6 +11,7 @@ import { usePreferencesStore } from '@/store/preferences';
 import { markPostRead } from '@/store/readMarks';
 import { buildFollow, buildPost, buildSyncDelta, CHURCH_ID } from '@test/factories/churches';
 import { buildEvent, buildOccurrence } from '@test/factories/events';
+import { buildPush } from '@test/factories/pushes';
 import { createFakeServices } from '@test/fakes/services';
 import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
@@ -96,12 +98,13 @@ describe('Settings', () => {
   });
 
   test('"Delete my data" leaves nothing of the old device', async () => {
-    const { api } = await renderApp(routes.settings, {
+    const { api, services } = await renderApp(routes.settings, {
       ...follower,
       handlers: { 'DELETE /devices/*': () => undefined },
     });
     const oldDeviceId = getDeviceId();
     markPostRead('post-1');
+    await showPush(services.notifier, buildPush({ key: 'post:post-1' }));
     const occurrence = buildDatedOccurrence(buildOccurrence('2027-01-17'), 'Europe/London');
     await markOccurrenceAdded({ event: buildEvent(), occurrence });
     fireEvent.press(await screen.findByRole('radio', { name: 'Large' }));

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -14,6 +14,7 @@ import { VStack } from './Stack';
 export function Dialog({ dialog }: { dialog: OpenDialog }) {
   const { title, message, actions, cancelLabel = 'Cancel', close } = dialog;
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
   useAnnouncement(`${title} ${message}`);
 
   useEffect(() => {
@@ -34,7 +35,13 @@ export function Dialog({ dialog }: { dialog: OpenDialog }) {
         onAccessibilityEscape={() => close(null)}
         style={styles.panel}
       >
-        <ScrollView contentContainerStyle={styles.content}>
+        {/* The scroll bar shows that large text has pushed a button out of view. */}
+        <ScrollView
+          ref={scrollView}
+          persistentScrollbar
+          onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
+          contentContainerStyle={styles.content}
+        >
           <VStack gap="sm">
             <AppText variant="sectionTitle" role="heading">
               {title}

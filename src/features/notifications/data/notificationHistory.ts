@@ -44,3 +44,7 @@ export function updateHistory(
     await update(history).finally(() => saveHistory(history));
   });
 }
+
+export function deleteHistory(): Promise<void> {
+  return updateHistory(async (history) => history.clear());
+}

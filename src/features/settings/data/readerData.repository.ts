@@ -1,4 +1,5 @@
 import { deleteAddedOccurrences } from '@/features/events/data/addedOccurrences.storage';
+import { deleteHistory } from '@/features/notifications/data/notificationHistory';
 import { resetDevice } from '@/features/subscriptions/data/follow.repository';
 import { deleteAllChurchCaches } from '@/features/sync/data/sync.repository';
 import type { Services } from '@/services/types';
@@ -10,6 +11,7 @@ export async function deleteReaderData(services: Services): Promise<void> {
   await resetDevice(services);
   await deleteAllChurchCaches();
   await deleteAddedOccurrences();
+  await deleteHistory();
   useReadMarksStore.setState(useReadMarksStore.getInitialState(), true);
   usePreferencesStore.setState(usePreferencesStore.getInitialState(), true);
 }

@@ -15,7 +15,7 @@ export function NotFoundScreen() {
         title="We can’t find that page"
         message="The link may be old, or part of it may be missing."
       >
-        <Button label="Go to the start" onPress={() => router.replace('/')} />
+        <Button label="Go to the start" isCompact onPress={() => router.replace('/')} />
       </EmptyState>
     </ScrollScreen>
   );

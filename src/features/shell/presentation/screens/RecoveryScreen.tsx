@@ -15,7 +15,7 @@ export function RecoveryScreen({ retry }: { retry: () => unknown }) {
           title="Something went wrong"
           message="Your churches and saved news are safe. Let’s try that again."
         >
-          <Button label="Try again" onPress={retry} />
+          <Button label="Try again" isCompact onPress={retry} />
         </EmptyState>
       </VStack>
     </Screen>
