@@ -43,6 +43,6 @@ const { result } = concurrently(
     },
     { command: 'expo start --dev-client', env },
   ],
-  { raw: true, killOthersOn: ['success', 'failure'] },
+  { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' },
 );
 result.catch(() => process.exit(1));

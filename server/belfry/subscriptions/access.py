@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, func, literal_column, select
+from sqlalchemy import Integer, Uuid, bindparam, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from belfry.churches.models import Church
@@ -18,7 +18,7 @@ SELECT_ACCESS = (
         Church.status,
         Church.revision,
         Church.time_zone,
-        literal_column("churches.tableoid").label("table_oid"),
+        literal_column("churches.tableoid", Integer).label("table_oid"),
         func.coalesce(
             LIST_IDS.filter(Subscription.list_id.is_not(None)),
             LIST_IDS.filter(ChurchList.visibility == ListVisibility.PUBLIC),
