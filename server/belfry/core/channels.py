@@ -3,7 +3,7 @@
 from enum import StrEnum
 
 from sqlalchemy import func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 
 class Channel(StrEnum):
@@ -17,5 +17,7 @@ class Channel(StrEnum):
     """Payload: the job name."""
 
 
-async def notify_channel(session: AsyncSession, channel: Channel, payload: object) -> None:
-    await session.execute(select(func.pg_notify(channel.value, str(payload))))
+async def notify_channel(
+    transaction: AsyncSession | AsyncConnection, channel: Channel, payload: object
+) -> None:
+    await transaction.execute(select(func.pg_notify(channel.value, str(payload))))

@@ -76,6 +76,11 @@ class Database:
             skip_autocommit_rollback=True,
             **pool_options,
         )
+        # The push job holds a row lock while it sends. Writes that wait for that lock could
+        # otherwise take every connection, and the send would wait for them in turn.
+        self.push_engine = create_async_engine(
+            driver_url, pool_pre_ping=True, **pool_options | {"pool_size": 1}
+        )
         self._create_session = async_sessionmaker(self.write_engine, expire_on_commit=False)
 
     @asynccontextmanager
@@ -86,5 +91,5 @@ class Database:
             await session.commit()
 
     async def close(self) -> None:
-        await self.write_engine.dispose()
-        await self.read_engine.dispose()
+        for engine in (self.write_engine, self.read_engine, self.push_engine):
+            await engine.dispose()

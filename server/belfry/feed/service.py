@@ -11,7 +11,7 @@ from belfry.attachments.columns import POST_ATTACHMENTS_COLUMN
 from belfry.core.columns import list_schema_columns
 from belfry.core.errors import NotFoundError
 from belfry.core.schemas import Page
-from belfry.core.sort_keys import build_sort_key, parse_sort_key
+from belfry.core.sort_keys import build_sort_key, parse_sort_key, split_page
 from belfry.feed.schemas import ReaderPost
 from belfry.posts.models import Post, PostStatus
 from belfry.subscriptions.access import ReaderAccess, get_reader_access
@@ -45,10 +45,10 @@ async def fetch_posts(
 
 
 def build_page(posts: list[ReaderPost]) -> Page[ReaderPost]:
-    items = posts[:PAGE_SIZE]
-    has_next_page = len(posts) > PAGE_SIZE
-    next_cursor = build_sort_key(items[-1].publish_at, items[-1].id) if has_next_page else None
-    return Page(items=items, next_cursor=next_cursor)
+    items, next_cursor = split_page(
+        posts, PAGE_SIZE, lambda post: build_sort_key(post.publish_at, post.id)
+    )
+    return Page(items=list(items), next_cursor=next_cursor)
 
 
 async def list_newest_posts(connection: AsyncConnection, access: ReaderAccess) -> Page[ReaderPost]:

@@ -24,12 +24,12 @@ class DatabasePushSender:
             Device.push_token == any_(literal(list(tokens), ARRAY(Text)))
         )
         try:
-            async with self._database.open_transaction() as session:
-                await session.execute(
+            async with self._database.push_engine.begin() as connection:
+                await connection.execute(
                     insert(PushDelivery)
                     .from_select(["message_id", "device_id"], recipients)
                     .on_conflict_do_nothing()
                 )
-                await notify_channel(session, Channel.PUSH_STORED, message_id)
+                await notify_channel(connection, Channel.PUSH_STORED, message_id)
         except (database_errors.OperationalError, database_errors.TimeoutError) as error:
             raise TransientPushError("The database is unavailable") from error
