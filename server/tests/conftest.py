@@ -78,10 +78,19 @@ def services(settings, email_sender):
     return replace(create_services(settings), email_sender=email_sender)
 
 
+@pytest.fixture(scope="session")
+def shared_routes():
+    return []
+
+
 @pytest.fixture
-def client(settings, services, session):
+def client(settings, services, session, shared_routes):
     """A client of a server with no scheduler. Tests run a job with `run_job`."""
-    with TestClient(create_app(settings, services, jobs=[]), "https://belfry.example") as client:
+    app = create_app(settings, services, jobs=[])
+    # FastAPI prepares an app's routes at its first request, which would add 100 ms to each test.
+    shared_routes[:] = shared_routes or app.routes
+    app.routes[:] = shared_routes
+    with TestClient(app, "https://belfry.example") as client:
         yield client
 
 

@@ -9,8 +9,8 @@ from belfry.admin.models import Operator, OperatorSession
 from belfry.auth.schemas import PasswordCredentials
 from belfry.core.clock import get_now
 from belfry.core.errors import ConflictError, NotFoundError, UnauthorizedError
-from belfry.core.passwords import hash_password, verify_password
-from belfry.core.rate_limits import RateLimit, acquire_allowance
+from belfry.core.passwords import attempt_password, hash_password
+from belfry.core.rate_limits import RateLimit, clear_attempts, count_attempt
 from belfry.core.tokens import create_token, hash_secret
 
 SESSION_LIFETIME = timedelta(hours=12)
@@ -39,18 +39,17 @@ async def create_session(
     session: AsyncSession, credentials: PasswordCredentials, client_address: str
 ) -> str:
     """Return the token of a new session. A failed attempt is committed before the error."""
-    address_allowance = await acquire_allowance(session, ADDRESS_LIMIT, client_address)
-    account_allowance = await acquire_allowance(session, ACCOUNT_LIMIT, credentials.email)
+    await count_attempt(session, ADDRESS_LIMIT, client_address)
     operator = await find_operator(session, credentials.email)
     password_hash = operator.password_hash if operator else None
-    is_password_correct = await verify_password(credentials.password, password_hash)
-    if operator is None or not is_password_correct:
-        address_allowance.record_attempt()
-        account_allowance.record_attempt()
-        await session.commit()
+    is_correct = await attempt_password(
+        session, ACCOUNT_LIMIT, credentials.email, credentials.password, password_hash
+    )
+    if operator is None or not is_correct:
         raise UnauthorizedError("email or password is wrong", code="wrong_credentials")
-
-    account_allowance.reset()
+    # Ends the transaction that holds the account's counter: the address's must be locked first.
+    await session.commit()
+    await clear_attempts(session, ADDRESS_LIMIT, client_address)
     token = create_token()
     expires_at = get_now() + SESSION_LIFETIME
     session.add(

@@ -1,6 +1,8 @@
 """Request-scoped values. Each provider is async, so FastAPI does not run it in a thread."""
 
 from collections.abc import AsyncIterator
+from contextlib import suppress
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated, cast
 from uuid import UUID
 
@@ -33,7 +35,12 @@ async def open_read_connection(request: Request) -> AsyncIterator[AsyncConnectio
 
 
 async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
+    """The subject of rate limits. An IPv6 client can use any address in its /64 network."""
+    host = request.client.host if request.client else "unknown"
+    with suppress(ValueError):
+        address = IPv6Address(host)
+        return str(address.ipv4_mapped or IPv6Network((address, 64), strict=False))
+    return host
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]

@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from fastapi.testclient import TestClient
 from sqlalchemy import func, select
 
 from belfry.church_requests.models import ChurchRequest, ChurchRequestStatus
@@ -95,3 +96,23 @@ def test_client_address_sends_ten_requests_in_an_hour(
     clock.shift(timedelta(minutes=wait_minutes))
 
     assert send_request(client).status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    ("first_host", "second_host", "expected_status"),
+    [
+        ("2001:db8:0:1::1", "2001:db8:0:1::2", 429),
+        ("2001:db8:0:1::1", "2001:db8:0:2::1", 201),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 201),
+    ],
+)
+def test_ipv6_network_is_one_client_address(client, first_host, second_host, expected_status):
+    def create_client(host):
+        host_client = TestClient(client.app, client=(host, 0))
+        host_client.portal = client.portal
+        return host_client
+
+    for index in range(10):
+        send_request(create_client(first_host), email=f"warden{index}@example.org")
+
+    assert send_request(create_client(second_host)).status_code == expected_status
