@@ -5,6 +5,8 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 
+import { keepHiddenScreensLaidOut } from './keepHiddenScreens';
 import { previewServices } from './services/services';
 
+keepHiddenScreensLaidOut();
 registerRootComponent(() => createElement(App, { services: previewServices }));

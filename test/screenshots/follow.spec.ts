@@ -15,6 +15,9 @@ test('search and the request form', async ({ openPhone }) => {
   await page.context().setOffline(true);
   await captureState(page, 'search-offline');
   await page.context().setOffline(false);
+  await page.route(`${API_URL}/churches?q=zion*`, () => {});
+  await searchForChurch(page, 'zion');
+  await captureState(page, 'search-loading');
   await searchForChurch(page, 'st mary');
   await expect(getButton(page, /Millbrook/)).toBeVisible();
   await captureContent(page, 'search-results');
@@ -115,4 +118,17 @@ test('settings', async ({ backend, openPhone }) => {
   await page.context().setOffline(false);
   await getButton(page, 'Delete my data').click();
   await captureState(page, 'settings-delete-data');
+});
+
+test('list choices with no church loaded', async ({ backend, openPhone }) => {
+  const page = await openPhone(routes.listChoices((await backend.createChurch()).id));
+  await captureFallbackStates(page, 'list-choices', '/churches/*');
+});
+
+test('recovery from unreadable storage', async ({ openPhone }) => {
+  const page = await openPhone();
+  await page.addInitScript(`Storage.prototype.getItem = () => { throw new Error('Locked'); };`);
+  await page.reload();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureContent(page, 'recovery');
 });
