@@ -2,7 +2,7 @@ import { createContext, type PropsWithChildren, use, useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
-import { getGutter, lightShadows, type Shadows } from './metrics';
+import { darkShadows, getGutter, lightShadows, type Shadows } from './metrics';
 import { buildTypography, type Typography } from './typography';
 
 const LARGE_TEXT_SCALE = 1.4;
@@ -26,7 +26,7 @@ export function ThemeProvider({ textScale, children }: PropsWithChildren<{ textS
   const theme = useMemo(
     () => ({
       colors: isDark ? darkColors : lightColors,
-      shadows: isDark ? {} : lightShadows,
+      shadows: isDark ? darkShadows : lightShadows,
       typography: buildTypography(textScale),
       gutter,
       isDark,

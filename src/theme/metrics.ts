@@ -24,6 +24,9 @@ export const lightShadows = {
 
 export type Shadows = Partial<typeof lightShadows>;
 
+/** In the dark, only what floats above the cards has a shadow. */
+export const darkShadows: Shadows = { floating: '0px 4px 24px 4px rgba(0, 0, 0, 0.7)' };
+
 export function getGutter(windowWidth: number): number {
   if (windowWidth < 375) return 14;
   return windowWidth < 600 ? spacing.xl : spacing.xxl;

@@ -3,15 +3,29 @@ import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { getButton } from './support/phone';
 
-test('Back from a post returns to the same position in the feed', async ({ backend, openPhone }) => {
-  const church = await backend.createChurch({ hasContent: true });
-  const page = await openPhone('/', { deviceId: await backend.createFollower(church, ['General']) });
-  const lastPost = getButton(page, /Welcome to our church app/);
-  await getButton(page, /Community lunch/).hover();
-  await page.mouse.wheel(0, 2000);
-  await lastPost.click();
+test('Back from a post returns to the same position in the feed', async ({
+  backend,
+  openPhone,
+}) => {
+  const church = await backend.createChurch();
+  for (let index = 1; index <= 40; index += 1) {
+    await backend.publishPost(church, {
+      title: `Notice ${index}.`,
+      body: 'Tea at four. '.repeat(9),
+    });
+  }
+  const page = await openPhone('/', {
+    deviceId: await backend.createFollower(church, ['General']),
+  });
+  const oldestPost = getButton(page, /Notice 1\./);
+  await getButton(page, /Notice 40\./).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(oldestPost).toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await oldestPost.click();
 
   await getButton(page, 'Back').click();
 
-  await expect(lastPost).toBeInViewport();
+  await expect(oldestPost).toBeInViewport();
 });
