@@ -1,13 +1,25 @@
-"""Builds column lists from response schemas, for queries that skip the ORM's entities."""
+"""Builders for the queries that skip the ORM's entities for speed."""
 
 from itertools import chain
-from typing import Any
+from typing import Any, TypeVar
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, ScalarSelect, func, literal_column, select
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    Select,
+    cast,
+    func,
+    literal,
+    literal_column,
+    select,
+)
 from sqlalchemy.dialects.postgresql import JSON, aggregate_order_by
+from sqlalchemy.types import TypeEngine
 
 from belfry.core.database import Base
+
+Value = TypeVar("Value")
 
 
 def list_schema_columns(model: type[Base], schema: type[BaseModel]) -> list[ColumnElement[Any]]:
@@ -26,3 +38,8 @@ def select_json_rows(
     rows = func.json_agg(aggregate_order_by(func.json_build_object(*keys_and_values), order_by))
     rows_or_empty = func.coalesce(rows, literal_column("'[]'"), type_=JSON)
     return select(rows_or_empty).where(*filters).correlate_except(model).scalar_subquery()
+
+
+def select_values(values: list[str], value_type: TypeEngine[Value]) -> Select[Value]:
+    """Select `values` as rows. psycopg takes ten times as long to send them as an array."""
+    return select(cast(func.json_array_elements_text(literal(values, JSON)), value_type))

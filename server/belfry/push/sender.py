@@ -1,12 +1,13 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import Text, any_, literal, select
+from sqlalchemy import Text, literal, select
 from sqlalchemy import exc as database_errors
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.dialects.postgresql import insert
 
 from belfry.adapters.push import TransientPushError
 from belfry.core.channels import Channel, notify_channel
+from belfry.core.columns import select_values
 from belfry.core.database import Database
 from belfry.devices.models import Device
 from belfry.push.models import PushDelivery
@@ -21,7 +22,7 @@ class DatabasePushSender:
     async def send(self, tokens: Sequence[str], text: str, data: Mapping[str, str]) -> None:
         message_id = UUID(data["id"])
         recipients = select(literal(message_id), Device.id).where(
-            Device.push_token == any_(literal(list(tokens), ARRAY(Text)))
+            Device.push_token.in_(select_values(list(tokens), Text()))
         )
         try:
             async with self._database.push_engine.begin() as connection:

@@ -3,13 +3,12 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, func, intersect, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Uuid, any_, func, intersect, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from belfry.churches.models import Church
 from belfry.core.clock import get_now
-from belfry.core.columns import list_schema_columns
+from belfry.core.columns import list_schema_columns, select_values
 from belfry.push.models import PushDelivery, PushMessage
 from belfry.push.recipients import select_push_subscriptions
 from belfry.push.schemas import MAX_PUSHES_PER_REQUEST, Push
@@ -51,7 +50,7 @@ async def list_unacknowledged_devices(
     # INTERSECT is linear under every plan. `= ANY` is quadratic under a prepared statement's.
     matches = intersect(
         select(PushDelivery.device_id).filter_by(message_id=message_id, acknowledged_at=None),
-        select(func.unnest(literal(list(device_ids), ARRAY(Uuid)))),
+        select_values([device_id.hex for device_id in device_ids], Uuid()),
     ).subquery()
     return await connection.scalar(select(func.array_agg(matches.c.device_id))) or []
 

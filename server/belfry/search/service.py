@@ -45,7 +45,8 @@ async def search_churches(connection: AsyncConnection, query: str) -> list[Churc
     stems = [get_stem(word) for word in words]
 
     candidates = await fetch_candidates(connection, stems)
-    if len(candidates) == MAX_CANDIDATES:
+    whole_match_count = sum(get_row_stems(row).issuperset(stems) for row in candidates)
+    if len(candidates) == MAX_CANDIDATES and whole_match_count < MAX_RESULTS:
         # The bound can have cut off the whole-word matches: "Bath" among many "Bathurst".
         candidates += await fetch_candidates(connection, [build_exact_term(stem) for stem in stems])
     elif not candidates:
@@ -87,13 +88,16 @@ async def fetch_corrected_candidates(
     return await fetch_candidates(connection, other_stems, *filters)
 
 
+def get_row_stems(row: Row[Any]) -> frozenset[str]:
+    return split_stems(row.name) | split_stems(row.town)
+
+
 def rank_candidates(candidates: Candidates, stems: Sequence[str]) -> Candidates:
     """Order by whole words matched, then by the fewest name words that the query lacks."""
     query_stems = set(stems)
 
     def get_sort_key(row: Row[Any]) -> tuple[int, int, str, str]:
-        name_stems = split_stems(row.name)
-        matched_stems = query_stems & (name_stems | split_stems(row.town))
-        return -len(matched_stems), len(name_stems - query_stems), row.name, row.town
+        matched_count = len(query_stems & get_row_stems(row))
+        return -matched_count, len(split_stems(row.name) - query_stems), row.name, row.town
 
     return sorted(set(candidates), key=get_sort_key)[:MAX_RESULTS]
