@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { routes } from '@/navigation/routes';
+
 import { test } from './support/fixtures';
 import { getButton } from './support/phone';
 
@@ -28,4 +30,14 @@ test('Back from a post returns to the same position in the feed', async ({
   await getButton(page, 'Back').click();
 
   await expect(oldestPost).toBeInViewport();
+});
+
+test('a long post is shown to its last paragraph', async ({ backend, openPhone }) => {
+  const church = await backend.createChurch();
+  const body = `${'All are welcome.\n\n'.repeat(1000)}Amen.`;
+  const post = await backend.publishPost(church, { title: 'Notices', body });
+
+  const page = await openPhone(routes.post(church.id, post.id));
+
+  await expect(page.getByText('Amen.')).toBeVisible();
 });

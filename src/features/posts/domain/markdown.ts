@@ -2,6 +2,8 @@ import MarkdownIt from 'markdown-it';
 
 // A preview shows three lines, so a long body is not parsed whole.
 const PREVIEW_SOURCE_LENGTH = 600;
+// More than a screen holds at the smallest text size.
+const OPENING_LENGTH = 2000;
 
 /** HTML stays text, and images are off, so that a post makes no request to another host. */
 export const markdownParser = new MarkdownIt({ linkify: true, typographer: false }).disable(
@@ -28,4 +30,10 @@ export function buildPreviewText(body: string): string {
     .map((text) => text.replace(/\s+/g, ' ').trim())
     .filter((text) => text !== '')
     .reduce((preview, text) => `${preview}${getSeparator(preview)}${text}`, '');
+}
+
+/** Returns `body` up to the first paragraph break that follows OPENING_LENGTH characters. */
+export function getOpeningParagraphs(body: string): string {
+  const breakIndex = body.indexOf('\n\n', OPENING_LENGTH);
+  return breakIndex === -1 ? body : body.slice(0, breakIndex);
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { Text, View } from 'react-native';
 import Markdown, {
   type ASTNode,
@@ -11,7 +11,7 @@ import { fonts } from '@/theme/fonts';
 import { radii, spacing } from '@/theme/metrics';
 import { type Theme, useTheme } from '@/theme/ThemeProvider';
 
-import { markdownParser } from '../../domain/markdown';
+import { getOpeningParagraphs, markdownParser } from '../../domain/markdown';
 
 const ENLARGED_SCALE = 1.25;
 const HEADING_SCALE = 1.15;
@@ -104,6 +104,8 @@ function buildStyles({ colors, typography }: Theme, scale: number) {
 export function PostBody({ body, isEnlarged }: { body: string; isEnlarged?: boolean }) {
   const theme = useTheme();
   const { openLink } = useUrlOpener();
+  // A long post shows its opening first, and the rest in a later render.
+  const shownBody = useDeferredValue(body, getOpeningParagraphs(body));
   const styles = useMemo(
     () => buildStyles(theme, isEnlarged ? ENLARGED_SCALE : 1),
     [theme, isEnlarged],
@@ -122,7 +124,7 @@ export function PostBody({ body, isEnlarged }: { body: string; isEnlarged?: bool
       style={styles}
       onLinkPress={handleLinkPress}
     >
-      {body}
+      {shownBody}
     </Markdown>
   );
 }
