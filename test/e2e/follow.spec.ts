@@ -8,6 +8,7 @@ import { PREVIEW_URL } from './support/environment';
 import { test } from './support/fixtures';
 import { getButton } from './support/phone';
 import { searchForChurch, submitJoinCode, swipeLeft } from './support/reader';
+import { loadBrand } from '../../config/brand';
 
 test('acceptance check 1: a reader finds Grace and follows it with its public lists on', async ({
   openPhone,
@@ -88,21 +89,16 @@ test('a swipe unfollows a church, after a confirmation', async ({ backend, openP
   expect(await backend.call('GET', `/devices/${deviceId}`)).toMatchObject({ follows: [] });
 });
 
-test('a custom-named app starts at List choices, and has no directory', async ({
-  backend,
-  openPhone,
-}) => {
-  const church = await backend.createChurch();
-  await backend.publishPost(church, { title: 'Open day' });
+test('the example brand starts at List choices, and has no directory', async ({ openPhone }) => {
   const page = await openPhone('/', {
-    fixedChurchId: church.id,
+    fixedChurchId: loadBrand('brands', 'example').churchId ?? undefined,
     grantedPermissions: ['notifications'],
   });
 
   await getButton(page, 'Save').click();
-  await expect(getButton(page, /Open day/)).toBeVisible();
+  await expect(getButton(page, /Community lunch/)).toBeVisible();
   await expect(getButton(page, 'My churches')).toBeHidden();
 
   await page.goto(PREVIEW_URL + routes.search);
-  await expect(getButton(page, /Open day/)).toBeVisible();
+  await expect(getButton(page, /Community lunch/)).toBeVisible();
 });
